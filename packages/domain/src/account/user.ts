@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { failsWith } from '../common/problems';
+import { nameSchema, optionalNameSchema } from '../common/text';
+
+export const ROLES = ['reporter', 'manager'] as const;
+export type Role = (typeof ROLES)[number];
+
+const EMAIL_MAX_CHARS = 254;
+
+export const emailSchema = z
+  .string(failsWith('email_invalid'))
+  .trim()
+  .toLowerCase()
+  .max(EMAIL_MAX_CHARS, failsWith('email_invalid'))
+  .regex(z.regexes.html5Email, failsWith('email_invalid'));
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  organisation: z.string().nullable(),
+  role: z.enum(ROLES),
+  isAdmin: z.boolean(),
+  createdAt: z.string(),
+});
+export type User = z.output<typeof userSchema>;
+
+/** The body of `PATCH /me`. An absent field stays as it is. */
+export const profileChangeSchema = z.object({
+  displayName: nameSchema.optional(),
+  organisation: optionalNameSchema.optional(),
+});
+export type ProfileChange = z.output<typeof profileChangeSchema>;
+
+/** The body of `PUT /users/{email}`. */
+export const roleChangeSchema = z
+  .object({ role: z.enum(ROLES), isAdmin: z.boolean().default(false) })
+  .refine(({ role, isAdmin }) => role === 'manager' || !isAdmin, {
+    path: ['isAdmin'],
+    error: 'Only a manager can be an admin.',
+  });
+export type RoleChange = z.output<typeof roleChangeSchema>;

@@ -1,0 +1,6 @@
+export * from './distance';
+export * from './language';
+export * from './problems';
+export * from './scalars';
+export * from './text';
+export * from './web-address';

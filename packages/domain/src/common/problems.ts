@@ -1,0 +1,118 @@
+import { LIMITS } from '../limits';
+import type { Language, Localized } from './language';
+
+/** What can be wrong with one field. Schemas carry these keys as their messages. */
+export const PROBLEMS = {
+  required: { en: 'Fill this in.', vi: 'Hãy điền mục này.' },
+  type_required: { en: 'Choose what you see.', vi: 'Hãy chọn hiện tượng bạn thấy.' },
+  urgency_required: {
+    en: 'Choose low, medium, high or critical.',
+    vi: 'Hãy chọn thấp, trung bình, cao hoặc khẩn cấp.',
+  },
+  description_too_short: {
+    en: `Describe it in at least ${LIMITS.descriptionMinChars} characters.`,
+    vi: `Hãy mô tả ít nhất ${LIMITS.descriptionMinChars} ký tự.`,
+  },
+  description_too_long: {
+    en: `Keep the description within ${LIMITS.descriptionMaxChars} characters.`,
+    vi: `Mô tả không được quá ${LIMITS.descriptionMaxChars} ký tự.`,
+  },
+  other_text_length: {
+    en: `Name the sign in ${LIMITS.otherTextMinChars} to ${LIMITS.otherTextMaxChars} characters.`,
+    vi: `Hãy nêu dấu hiệu trong ${LIMITS.otherTextMinChars} đến ${LIMITS.otherTextMaxChars} ký tự.`,
+  },
+  name_too_long: {
+    en: `Use at most ${LIMITS.nameMaxChars} characters.`,
+    vi: `Không được quá ${LIMITS.nameMaxChars} ký tự.`,
+  },
+  comment_required: { en: 'Give a reason.', vi: 'Hãy nêu lý do.' },
+  comment_too_long: {
+    en: `Keep the comment within ${LIMITS.commentMaxChars} characters.`,
+    vi: `Nhận xét không được quá ${LIMITS.commentMaxChars} ký tự.`,
+  },
+  location_required: {
+    en: 'Place the pin on the map, or type the coordinates.',
+    vi: 'Hãy đặt ghim trên bản đồ hoặc nhập tọa độ.',
+  },
+  latitude_range: {
+    en: 'Latitude must be a number from −90 to 90.',
+    vi: 'Vĩ độ phải là số từ −90 đến 90.',
+  },
+  longitude_range: {
+    en: 'Longitude must be a number from −180 to 180.',
+    vi: 'Kinh độ phải là số từ −180 đến 180.',
+  },
+  coordinate_unreadable: {
+    en: 'Type degrees such as 22.3364 or 22°20′11″.',
+    vi: 'Hãy nhập độ, ví dụ 22,3364 hoặc 22°20′11″.',
+  },
+  accuracy_invalid: {
+    en: 'Accuracy must be in metres, or −1 for a pin placed by hand.',
+    vi: 'Độ chính xác tính bằng mét, hoặc −1 nếu ghim được đặt bằng tay.',
+  },
+  time_invalid: {
+    en: 'Give a date and time with its offset, such as 2026-09-08T14:30:00+07:00.',
+    vi: 'Hãy nhập ngày giờ kèm múi giờ, ví dụ 2026-09-08T14:30:00+07:00.',
+  },
+  event_in_future: {
+    en: 'The event time cannot be more than 5 minutes in the future.',
+    vi: 'Thời điểm xảy ra không được quá 5 phút trong tương lai.',
+  },
+  event_too_old: {
+    en: 'The event time cannot be more than 365 days ago.',
+    vi: 'Thời điểm xảy ra không được cách đây quá 365 ngày.',
+  },
+  count_invalid: {
+    en: 'Give a whole number from 0 to one million.',
+    vi: 'Hãy nhập số nguyên từ 0 đến một triệu.',
+  },
+  amount_invalid: { en: 'Give a number of 0 or more.', vi: 'Hãy nhập số từ 0 trở lên.' },
+  number_ambiguous: {
+    en: 'This could be read two ways. Type it without a thousands separator.',
+    vi: 'Số này có thể hiểu theo hai cách. Hãy nhập không có dấu phân cách hàng nghìn.',
+  },
+  too_many_photos: {
+    en: `A report holds at most ${LIMITS.photosPerReport} photos.`,
+    vi: `Mỗi báo cáo có tối đa ${LIMITS.photosPerReport} ảnh.`,
+  },
+  photo_repeated: { en: 'A photo is listed twice.', vi: 'Một ảnh bị liệt kê hai lần.' },
+  photo_too_large: { en: 'A photo must be 5 MB or less.', vi: 'Mỗi ảnh không được quá 5 MB.' },
+  observations_too_large: {
+    en: `Send at most ${LIMITS.observationMaxKeys} answers, in at most 8 kB.`,
+    vi: `Chỉ gửi tối đa ${LIMITS.observationMaxKeys} câu trả lời, không quá 8 kB.`,
+  },
+  id_invalid: { en: 'This must be a UUID.', vi: 'Giá trị này phải là UUID.' },
+  email_invalid: {
+    en: 'Type an e-mail address such as name@example.org.',
+    vi: 'Hãy nhập địa chỉ e-mail, ví dụ ten@example.org.',
+  },
+  code_format: { en: 'The code has six digits.', vi: 'Mã gồm sáu chữ số.' },
+  phone_invalid: {
+    en: 'Type a phone number in digits, such as 112 or +84 24 1234 5678.',
+    vi: 'Hãy nhập số điện thoại bằng chữ số, ví dụ 112 hoặc +84 24 1234 5678.',
+  },
+  address_not_https: {
+    en: 'Type a web address that starts with https://.',
+    vi: 'Hãy nhập địa chỉ web bắt đầu bằng https://.',
+  },
+  position_incomplete: {
+    en: 'Give both latitude and longitude.',
+    vi: 'Hãy nhập cả vĩ độ và kinh độ.',
+  },
+  distance_incomplete: {
+    en: 'A distance filter needs lat, lng and km together.',
+    vi: 'Lọc theo khoảng cách cần đủ lat, lng và km.',
+  },
+} as const satisfies Record<string, Localized>;
+
+export type Problem = keyof typeof PROBLEMS;
+
+/** Zod's error option, with the key checked against the catalogue. */
+export const failsWith = (problem: Problem) => ({ error: problem });
+
+const isProblem = (message: string): message is Problem => Object.hasOwn(PROBLEMS, message);
+
+/** Turns a schema's message into a sentence. Zod's own messages pass through. */
+export function explainProblem(message: string, language: Language = 'en'): string {
+  return isProblem(message) ? PROBLEMS[message][language] : message;
+}

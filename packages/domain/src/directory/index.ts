@@ -1,0 +1,3 @@
+export * from './app-config';
+export * from './contacts';
+export * from './layers';

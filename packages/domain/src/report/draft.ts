@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { PHENOMENON_TYPES, URGENCIES } from './kinds';
+import { listedPhotoSchema } from './photo';
+import { ownerVersionSchema } from './report';
+
+/** The form as someone left it: nothing is required, and typed text is kept as typed. */
+export const draftFieldsSchema = z.object({
+  type: z.enum(PHENOMENON_TYPES).nullable().default(null),
+  otherText: z.string().default(''),
+  position: ownerVersionSchema
+    .pick({ lat: true, lng: true, accuracyM: true, locationAdjusted: true })
+    .nullable()
+    .default(null),
+  placeName: z.string().default(''),
+  eventAt: z.string().nullable().default(null),
+  /** Null until the reporter chooses; the suggested urgency stands in. */
+  urgency: z.enum(URGENCIES).nullable().default(null),
+  description: z.string().default(''),
+  peopleAffected: z.string().default(''),
+  observations: ownerVersionSchema.shape.observations.default({}),
+  photos: z.array(listedPhotoSchema).default([]),
+});
+export type DraftFields = z.output<typeof draftFieldsSchema>;

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { assessmentSchema } from './assessment';
+import { FILED_STATUSES, PHENOMENON_TYPES, STATUSES, URGENCIES } from './kinds';
+import { photoSchema } from './photo';
+import { rainSchema } from './rain';
+import { weatherSchema } from './weather';
+
+export const statusEventSchema = z.object({
+  id: z.string(),
+  reportId: z.string(),
+  from: z.enum(STATUSES),
+  to: z.enum(FILED_STATUSES),
+  byUserId: z.string(),
+  /** Null when the account has been deleted. */
+  byName: z.string().nullable(),
+  comment: z.string().nullable(),
+  at: z.string(),
+});
+export type StatusEvent = z.output<typeof statusEventSchema>;
+
+/** One version of what the owner wrote, as the server holds it. */
+export const ownerVersionSchema = z.object({
+  type: z.enum(PHENOMENON_TYPES),
+  otherText: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  accuracyM: z.number(),
+  locationAdjusted: z.boolean(),
+  placeName: z.string().nullable(),
+  eventAt: z.string(),
+  urgency: z.enum(URGENCIES),
+  description: z.string(),
+  peopleAffected: z.int().nullable(),
+  observations: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
+  photos: z.array(photoSchema),
+  updatedAt: z.string(),
+  deleted: z.boolean(),
+});
+export type OwnerVersion = z.output<typeof ownerVersionSchema>;
+
+/** Level 1 is a province and level 2 a commune. */
+export const reportAreaSchema = z.object({ level: z.int(), code: z.string(), name: z.string() });
+export type ReportArea = z.output<typeof reportAreaSchema>;
+
+export const reportSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  /** Null when the account has been deleted. */
+  ownerName: z.string().nullable(),
+  ...ownerVersionSchema.shape,
+  createdAt: z.string(),
+  status: z.enum(FILED_STATUSES),
+  statusEvents: z.array(statusEventSchema),
+  weather: weatherSchema.nullable(),
+  receivedAt: z.string(),
+  clockDoubtful: z.boolean(),
+  /** Rises with every change on the server, so that a delayed reply can be told from a newer one. */
+  revision: z.int(),
+  /** The owner's edit or withdrawal that arrived after a manager's decision. */
+  lateVersion: ownerVersionSchema.nullable(),
+  areas: z.array(reportAreaSchema),
+  rain: rainSchema.nullable(),
+  assessment: assessmentSchema.nullable(),
+  /** Shared by all reports that managers have linked as one event. */
+  eventId: z.string(),
+});
+export type Report = z.output<typeof reportSchema>;
+
+export const changesSchema = z.object({
+  reports: z.array(reportSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+});
+export type Changes = z.output<typeof changesSchema>;
+
+/** A cursor is `<epoch>.<position>`. Restoring a backup changes the epoch. */
+export const epochOf = (cursor: string) => cursor.split('.', 1)[0] ?? '';

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, orNull } from '../common/scalars';
+import { optionalText } from '../common/text';
+import { LIMITS } from '../limits';
+import { assessmentInputSchema } from './assessment';
+import { contentFields, namesItsSign, observationsSchema, UNNAMED_SIGN } from './content';
+import { STATUSES } from './kinds';
+import { photoListSchema } from './photo';
+import { weatherInputSchema } from './weather';
+
+const clientEventSchema = z.object({
+  id: idSchema,
+  from: z.enum(STATUSES),
+  to: z.enum(STATUSES),
+  at: instantSchema,
+});
+
+/** The body of `PUT /reports/{id}`. Null `photos` or `observations` means unchanged. */
+export const reportUploadSchema = z
+  .object({
+    id: orNull(idSchema),
+    ...contentFields,
+    observations: orNull(observationsSchema),
+    photos: orNull(photoListSchema),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    deleted: orNull(z.boolean()).transform((deleted) => deleted ?? false),
+    weather: orNull(weatherInputSchema),
+    statusEvents: orNull(z.array(clientEventSchema).max(LIMITS.clientEventsMax)),
+  })
+  .refine(namesItsSign, UNNAMED_SIGN);
+export type ReportUpload = z.output<typeof reportUploadSchema>;
+
+export const commentSchema = optionalText(LIMITS.commentMaxChars, 'comment_too_long');
+
+/** The body of `POST /reports/{id}/status`. */
+export const decisionSchema = z.object({
+  id: orNull(idSchema),
+  to: z.enum(STATUSES),
+  comment: commentSchema,
+  /** The `updatedAt` of the version that the manager read. */
+  seenUpdatedAt: orNull(instantSchema),
+  assessment: orNull(assessmentInputSchema),
+});
+export type Decision = z.output<typeof decisionSchema>;

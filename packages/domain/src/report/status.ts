@@ -1,0 +1,34 @@
+import type { FiledStatus, Status } from './kinds';
+
+const MANAGER_MOVES: Record<Status, readonly FiledStatus[]> = {
+  draft: [],
+  // For a report whose photos never come.
+  queued: ['submitted'],
+  submitted: ['verified', 'rejected', 'resolved'],
+  verified: ['resolved'],
+  rejected: [],
+  resolved: [],
+};
+
+/** Withdrawal is final, so nothing moves a withdrawn report. */
+export function managerMoves(report: { status: Status; deleted: boolean }): readonly FiledStatus[] {
+  return report.deleted ? [] : MANAGER_MOVES[report.status];
+}
+
+export function isLegalMove(from: Status, to: Status): boolean {
+  return from === 'draft' ? to === 'queued' : MANAGER_MOVES[from].some((move) => move === to);
+}
+
+/** Whether a manager must say why when making this move. */
+export const needsComment = (to: Status) => to === 'rejected' || to === 'submitted';
+
+export const isDecided = (status: Status) =>
+  status === 'verified' || status === 'rejected' || status === 'resolved';
+
+/** Open reports are those that a manager can still act on. */
+export const isOpen = (report: { status: Status; deleted: boolean }) => managerMoves(report).length > 0;
+
+/** A report resolved straight from submitted was never confirmed. */
+export function isConfirmed(report: { statusEvents: readonly { to: Status }[] }): boolean {
+  return report.statusEvents.some(({ to }) => to === 'verified');
+}

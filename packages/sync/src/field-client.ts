@@ -1,0 +1,88 @@
+import type {
+  AssessmentInput,
+  DraftFields,
+  FiledStatus,
+  ListedPhoto,
+  PhotoSource,
+  ProfileChange,
+  Report,
+  ReportContent,
+} from '@landslide/domain';
+import type { z } from 'zod';
+import type { HttpRequest } from './ports';
+import type { Snapshot } from './snapshot';
+
+export interface ApiCall<Reply> {
+  method?: HttpRequest['method'];
+  path: string;
+  query?: Record<string, string>;
+  body?: unknown;
+  /** An empty body is parsed as undefined. */
+  reply: z.ZodType<Reply>;
+  /** For routes that need no sign-in. */
+  anonymous?: boolean;
+}
+
+export interface NewPhoto {
+  jpeg: Uint8Array;
+  width: number;
+  height: number;
+  source: PhotoSource;
+}
+
+export interface ManagerDecision {
+  to: FiledStatus;
+  comment: string | null;
+  /** The `updatedAt` of the version that the manager read. */
+  seenUpdatedAt: string;
+  assessment?: AssessmentInput;
+}
+
+/**
+ * All that the app asks of the offline engine. Methods that write resolve once the device has stored the
+ * change, and reject when it could not. Methods that need the server reject with an `ApiError`.
+ */
+export interface FieldClient {
+  subscribe: (onChange: () => void) => () => void;
+  getSnapshot: () => Snapshot;
+
+  /** Reads storage and starts syncing. Call it again after `unreadable`. */
+  open(): Promise<void>;
+  close(): Promise<void>;
+  /** Cancels every wait and tries at once. Resolves when nothing more can be sent now; never rejects. */
+  syncNow(): Promise<void>;
+
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  /** Works offline. Unsent reports stay on the device for their owner. */
+  signOut(): Promise<void>;
+  updateProfile(change: ProfileChange): Promise<void>;
+  deleteAccount(): Promise<void>;
+
+  /** Stores a photo for a form under `photoFileName(reportId, photo.id)`. */
+  keepPhoto(reportId: string, photo: NewPhoto): Promise<ListedPhoto>;
+  autosave(id: string, fields: DraftFields): Promise<void>;
+  /** Drops the autosave, and the photos that nothing else lists. */
+  discardForm(id: string): Promise<void>;
+  saveDraft(id: string, fields: DraftFields): Promise<void>;
+  deleteDraft(id: string): Promise<void>;
+  clearDrafts(): Promise<void>;
+
+  /** Queues a new report or an edit, in place of its draft and autosave. Repeating it changes nothing. */
+  submit(id: string, content: ReportContent, photos: readonly ListedPhoto[]): Promise<void>;
+  withdraw(id: string): Promise<void>;
+  decide(id: string, decision: ManagerDecision): Promise<void>;
+  /** Gives a refused record and failed photos a fresh set of attempts. */
+  retry(id: string): Promise<void>;
+  sendWithoutFailedPhotos(id: string): Promise<void>;
+  dismissNotice(id: string): Promise<void>;
+
+  /** Fetches one report into the snapshot, such as a search result that the device does not hold. */
+  loadReport(id: string): Promise<void>;
+  /** Takes in a report that a direct call returned. */
+  adopt(report: Report): Promise<void>;
+  /** Any other route, with the timeout, the token and its refresh. */
+  call<Reply>(call: ApiCall<Reply>): Promise<Reply>;
+  /** An Authorization header for transfers that `call` cannot carry: photos, exports, boundary files. */
+  authorization(): Promise<string>;
+}

@@ -1,0 +1,1 @@
+export const photoFileName = (reportId: string, photoId: string) => `${reportId}_${photoId}.jpg`;

@@ -1,0 +1,88 @@
+import type { DraftFields, FiledStatus, Photo, Report, User } from '@landslide/domain';
+
+export interface PhotoView extends Omit<Photo, 'uploadState'> {
+  uploadState: 'pending' | 'uploading' | 'done' | 'failed';
+  attempts: number;
+  sentBytes: number;
+  /** Its name in the file store while this device holds the bytes. */
+  localName: string | null;
+}
+
+/** Where this device's work on a report stands. `nextTryAt` is null while a try is under way or due. */
+export type Delivery =
+  /** Nothing is left to send. */
+  | { state: 'delivered' }
+  /** The report, or a change to it, is on this device only. */
+  | { state: 'saved'; what: 'report' | 'edit' | 'withdrawal' | 'decision'; nextTryAt: number | null }
+  /** The words are in, and photo `photoNumber` of `photoCount` is on its way. Bytes cover all photos. */
+  | {
+      state: 'photos';
+      photoNumber: number;
+      photoCount: number;
+      sentBytes: number;
+      totalBytes: number;
+      nextTryAt: number | null;
+    }
+  /** A photo used up its attempts, was refused or is gone from the device. The owner retries or drops it. */
+  | { state: 'photo_failed'; message: string | null }
+  /** The server refused the record. It stays editable. */
+  | { state: 'refused'; message: string };
+
+/** Something that did not go as the person intended. It stays until dismissed. */
+export type Notice =
+  /** A manager decided first; what the owner sent is in `lateVersion`. */
+  | { kind: 'edit_too_late' | 'withdrawal_too_late' }
+  /** The owner's other device changed or withdrew the report; `description` is what this one had written. */
+  | { kind: 'edit_superseded'; description: string }
+  | {
+      kind: 'decision_not_applied';
+      cause: 'edited' | 'withdrawn' | 'already_decided' | 'refused';
+      to: FiledStatus;
+      comment: string | null;
+      message: string;
+    };
+
+/** The server's copy of a report with this device's unsent work laid over it. */
+export interface ReportView extends Omit<Report, 'photos' | 'receivedAt'> {
+  photos: PhotoView[];
+  /** Null until the server has it. */
+  receivedAt: string | null;
+  isMine: boolean;
+  delivery: Delivery;
+  notice: Notice | null;
+}
+
+export interface Draft {
+  id: string;
+  savedAt: string;
+  fields: DraftFields;
+}
+
+export interface Session {
+  user: User;
+  /** Reports can still be queued; syncing waits for a new sign-in. */
+  expired: boolean;
+}
+
+/** Immutable. Parts that did not change keep their identity from one snapshot to the next. */
+export interface Snapshot {
+  /** `unreadable` means that storage failed to open, which is never shown as "no reports". */
+  phase: 'opening' | 'ready' | 'unreadable';
+  session: Session | null;
+  /** Newest first. */
+  reports: readonly ReportView[];
+  /** Newest first. */
+  drafts: readonly Draft[];
+  /** Forms that were open when the app last stopped, or are open now. Never listed as reports. */
+  openForms: readonly Draft[];
+  /** Stored records that could not be read. They are kept as they are. */
+  damagedCount: number;
+  /** What the last request showed. */
+  link: 'unknown' | 'online' | 'offline';
+  syncing: boolean;
+  /** Set while the device cannot write what syncing brings, as with a full disk. */
+  storageFailing: boolean;
+  lastSyncedAt: string | null;
+}
+
+export const isInOutbox = (report: ReportView) => report.delivery.state !== 'delivered';
