@@ -1,0 +1,34 @@
+const PHOTO_PICKERS = ['grid', 'system'];
+const DEVELOPMENT_API_URL = 'http://localhost:3000';
+
+const isHttps = (address) => /^https:\/\/[^\s/?#]+(\/[^\s?#]*)?$/i.test(address);
+const isLoopback = (address) => /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/i.test(address);
+
+/** The app's build settings, from the environment. Throws one error that names every bad one. */
+function readBuildSettings(env) {
+  const read = (name) => env[name]?.trim() || undefined;
+  const forBrowser = read('APP_TARGET') === 'web';
+  // Expo sets NODE_ENV while it bundles for a release, however the native build was started.
+  const isPhoneRelease = !forBrowser && env.NODE_ENV === 'production';
+  const apiUrl = (read('API_URL') ?? DEVELOPMENT_API_URL).replace(/\/+$/, '');
+  const mapboxToken = read('MAPBOX_TOKEN');
+  const emergencyNumber = read('EMERGENCY_NUMBER') ?? '112';
+  const photoPicker = read('PHOTO_PICKER') ?? 'grid';
+
+  const problems = [
+    !isHttps(apiUrl) &&
+      (isPhoneRelease || !isLoopback(apiUrl)) &&
+      'API_URL must be the https address of your server.',
+    isPhoneRelease && !mapboxToken && 'MAPBOX_TOKEN is needed for a release build.',
+    mapboxToken &&
+      !mapboxToken.startsWith('pk.') &&
+      'MAPBOX_TOKEN must be a public token (pk.), since anyone can read it from the app.',
+    !/^\+?\d{2,15}$/.test(emergencyNumber) && 'EMERGENCY_NUMBER must be digits, such as 112.',
+    !PHOTO_PICKERS.includes(photoPicker) && 'PHOTO_PICKER must be grid or system.',
+  ].filter(Boolean);
+  if (problems.length > 0) throw new Error(problems.join(' '));
+
+  return { forBrowser, apiUrl, mapboxToken, emergencyNumber, photoPicker };
+}
+
+module.exports = { readBuildSettings };
