@@ -95,6 +95,14 @@ export const PROBLEMS = {
     en: 'Type a web address that starts with https://.',
     vi: 'Hãy nhập địa chỉ web bắt đầu bằng https://.',
   },
+  tile_template_incomplete: {
+    en: 'A tile address needs {z}, {x} and {y}.',
+    vi: 'Địa chỉ ô bản đồ cần có {z}, {x} và {y}.',
+  },
+  wmts_unsupported: {
+    en: 'This is a WMTS service. Use its tile address with {z}, {x} and {y}, or its WMS address.',
+    vi: 'Đây là dịch vụ WMTS. Hãy dùng địa chỉ ô bản đồ có {z}, {x} và {y}, hoặc địa chỉ WMS của nó.',
+  },
   position_incomplete: {
     en: 'Give both latitude and longitude.',
     vi: 'Hãy nhập cả vĩ độ và kinh độ.',

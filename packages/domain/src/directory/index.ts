@@ -1,3 +1,4 @@
 export * from './app-config';
 export * from './contacts';
 export * from './layers';
+export * from './layer-source';

@@ -1,0 +1,57 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { installPackages } from './install-packages.mjs';
+import { installPrograms } from './install-programs.mjs';
+import { findProgram } from './programs.mjs';
+import { ROOT } from './run.mjs';
+
+const TYPED_PROJECTS = ['packages/domain', 'packages/sync', 'apps/server', 'apps/mobile', '.'];
+
+/** Runs one check, printing its output in one piece so that two lanes do not interleave. */
+async function passes([name, command]) {
+  const start = Date.now();
+  console.log(`… ${name}`);
+  const child = spawn(command, { cwd: ROOT, shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(child, 'close');
+  process.stdout.write(Buffer.concat(output));
+  console.log(`${status === 0 ? '✓' : '✗'} ${name} (${Math.round((Date.now() - start) / 1000)} s)`);
+  return status === 0;
+}
+
+async function failuresOf(checks) {
+  const failed = [];
+  for (const check of checks) if (!(await passes(check))) failed.push(check[0]);
+  return failed;
+}
+
+installPackages();
+installPrograms();
+if (!existsSync(join(ROOT, '../shared/data'))) {
+  console.log('Left out: the tests on public reference files, which are read from ../shared/data.');
+}
+
+// The static checks use one core each, so they run beside the exports, which go one at a time.
+const staticFailures = await Promise.all([
+  failuresOf([
+    ['format', 'prettier --check --log-level warn .'],
+    ['lint', 'eslint --max-warnings 0 .'],
+    ['types', TYPED_PROJECTS.map((project) => `tsc -p ${project}`).join(' && ')],
+  ]),
+  failuresOf([
+    ['browser build', 'node apps/mobile/build-web.mjs'],
+    ['iOS and Android bundles', 'node apps/mobile/check-native-bundles.mjs'],
+  ]),
+]);
+const testFailures = await failuresOf([
+  ['native adapters', 'jest -c apps/mobile/jest.config.js'],
+  ['domain, sync and server', 'vitest run'],
+  ...(findProgram('chromium') ? [['browser', 'playwright test -c e2e']] : []),
+]);
+
+const failed = [...staticFailures.flat(), ...testFailures];
+console.log(failed.length === 0 ? '\nEvery check passed.' : `\nFailed: ${failed.join('; ')}.`);
+process.exitCode = failed.length === 0 ? 0 : 1;
