@@ -1,1 +1,10 @@
-export {};
+export * from './answers';
+export * from './catalogue';
+export * from './classify';
+export * from './common-questions';
+export type { Answer, Phenomenon, Pictogram, Question } from './definition';
+export * from './dictionary';
+export { fieldNote, noteSentence, type NoteLine } from './field-note';
+export * from './suggested-urgency';
+export * from './vocabulary';
+export * from './written-description';
