@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { readBuildSettings } from './plugins/build-settings';
 
-const { forBrowser, ...settings } = readBuildSettings(process.env);
+const { forBrowser, firebaseFiles, ...settings } = readBuildSettings(process.env);
 
 const config: ExpoConfig = {
   name: 'Landslide Field Reporting',
@@ -11,8 +11,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   web: { bundler: 'metro', output: 'single' },
   experiments: forBrowser ? { baseUrl: '/app' } : {},
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false } }]],
-  extra: { settings },
+  plugins: ['expo-router'],
+  extra: { settings: { ...settings, crashReports: firebaseFiles !== null } },
 };
 
 export default config;

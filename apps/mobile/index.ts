@@ -1,1 +1,2 @@
+import './src/lib/start-up';
 import 'expo-router/entry';

@@ -1,8 +1,23 @@
+const { existsSync } = require('node:fs');
+const { join } = require('node:path');
+
+const FIREBASE_FILES = { android: 'google-services.json', ios: 'GoogleService-Info.plist' };
 const PHOTO_PICKERS = ['grid', 'system'];
 const DEVELOPMENT_API_URL = 'http://localhost:3000';
 
 const isHttps = (address) => /^https:\/\/[^\s/?#]+(\/[^\s?#]*)?$/i.test(address);
 const isLoopback = (address) => /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/i.test(address);
+
+/** The paths of Firebase's two files, or null unless both are there. Its plugins throw on a missing one. */
+function findFirebaseFiles(env) {
+  const folder = env.FIREBASE_DIR || join(__dirname, '..');
+  const files = { android: join(folder, FIREBASE_FILES.android), ios: join(folder, FIREBASE_FILES.ios) };
+  const missing = Object.values(files).filter((path) => !existsSync(path));
+  if (missing.length === 0) return files;
+  if (missing.length === 1 || env.FIREBASE_DIR)
+    throw new Error(`Crash reports need ${missing.join(' and ')}.`);
+  return null;
+}
 
 /** The app's build settings, from the environment. Throws one error that names every bad one. */
 function readBuildSettings(env) {
@@ -16,7 +31,8 @@ function readBuildSettings(env) {
   const photoPicker = read('PHOTO_PICKER') ?? 'grid';
 
   const problems = [
-    !isHttps(apiUrl) &&
+    !forBrowser &&
+      !isHttps(apiUrl) &&
       (isPhoneRelease || !isLoopback(apiUrl)) &&
       'API_URL must be the https address of your server.',
     isPhoneRelease && !mapboxToken && 'MAPBOX_TOKEN is needed for a release build.',
@@ -28,7 +44,10 @@ function readBuildSettings(env) {
   ].filter(Boolean);
   if (problems.length > 0) throw new Error(problems.join(' '));
 
-  return { forBrowser, apiUrl, mapboxToken, emergencyNumber, photoPicker };
+  const shared = { forBrowser, mapboxToken, emergencyNumber };
+  return forBrowser
+    ? { ...shared, apiUrl: undefined, photoPicker: 'system', firebaseFiles: null }
+    : { ...shared, apiUrl, photoPicker, firebaseFiles: findFirebaseFiles(env) };
 }
 
-module.exports = { readBuildSettings };
+module.exports = { findFirebaseFiles, readBuildSettings };

@@ -1,0 +1,32 @@
+import type { Fault } from '@landslide/sync';
+import { settings } from './settings';
+
+// Imported on demand: a build without Firebase's files has no native module, and the import would throw.
+const loadCrashlytics = () => import('@react-native-firebase/crashlytics');
+
+const reported = new Set<string>();
+
+/** Crashlytics keeps only a session's last eight errors, so each kind is sent once and hides no other. */
+export function reportFault({ stage, code }: Fault): void {
+  const name = `sync.${stage}.${code}`;
+  if (!settings.crashReports || reported.has(name)) return;
+  reported.add(name);
+  loadCrashlytics()
+    .then(({ getCrashlytics, recordError }) => recordError(getCrashlytics(), new Error(name), name))
+    .catch(() => reported.delete(name));
+}
+
+/** An error's message may quote a report, so only its kind and its stack frames are kept. */
+function withoutMessage(error: unknown): Error {
+  if (!(error instanceof Error)) return new Error('unexpected');
+  const frames = (error.stack ?? '').replace(error.message, '').match(/^\s+at .*$/gm) ?? [];
+  return Object.assign(new Error(error.name), { stack: [error.name, ...frames].join('\n') });
+}
+
+export async function startCrashReports(): Promise<void> {
+  if (!settings.crashReports) return;
+  // Starting Crashlytics installs its handler for uncaught errors, which ours then stands in front of.
+  (await loadCrashlytics()).getCrashlytics();
+  const handle = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => handle(withoutMessage(error), isFatal));
+}

@@ -1,0 +1,6 @@
+import { AppState } from 'react-native';
+
+export function onForegroundChange(listener: (inForeground: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}

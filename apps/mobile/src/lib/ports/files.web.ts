@@ -1,0 +1,25 @@
+import { del, get, keys, set } from 'idb-keyval';
+import { durableStore } from './durable-store';
+import type * as Phone from './files';
+
+// A database of its own, so that the safety copies outlive damage to the records. It holds bytes and
+// not Blobs, which Safari refuses to store in a private window.
+const store = durableStore('files');
+
+async function read(name: string, range?: { offset: number; length: number }) {
+  const bytes = await get<Uint8Array>(name, store);
+  if (!bytes) return null;
+  return range ? bytes.slice(range.offset, range.offset + range.length) : bytes;
+}
+
+export const files: typeof Phone.files = {
+  list: () => keys<string>(store),
+  read,
+  async readText(name) {
+    const bytes = await read(name);
+    return bytes && new TextDecoder().decode(bytes);
+  },
+  write: (name, content) =>
+    set(name, typeof content === 'string' ? new TextEncoder().encode(content) : content, store),
+  remove: (name) => del(name, store),
+};

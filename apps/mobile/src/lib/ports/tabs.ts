@@ -1,0 +1,15 @@
+import type { Tabs } from '@landslide/sync';
+import { inTurn } from '../in-turn';
+
+const queues = new Map<string, ReturnType<typeof inTurn>>();
+
+/** The screens and the background task share one JavaScript runtime, so there is nobody else to tell. */
+export const tabs: Tabs = {
+  exclusively(name, work) {
+    const queue = queues.get(name) ?? inTurn();
+    queues.set(name, queue);
+    return queue(work);
+  },
+  announce: () => undefined,
+  listen: () => () => undefined,
+};

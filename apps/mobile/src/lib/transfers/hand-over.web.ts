@@ -1,0 +1,11 @@
+import type * as Phone from './hand-over';
+
+// Safari reads the address some time after the click.
+const RELEASE_AFTER_MS = 60_000;
+
+export const handOver: typeof Phone.handOver = (bytes, fileName, mimeType) => {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), RELEASE_AFTER_MS);
+  return Promise.resolve();
+};

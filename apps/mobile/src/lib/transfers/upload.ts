@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+import { client } from '../client';
+import type { PickedFile } from './pick-file';
+import { addressOf, parseJson, refusal, type Route, unreachable } from './route';
+import { sendFile } from './send-file';
+
+export interface Upload<Reply> extends Route {
+  method: 'PUT' | 'POST';
+  file: PickedFile;
+  contentType: string;
+  reply: z.ZodType<Reply>;
+  onProgress?: (fraction: number) => void;
+}
+
+/** Sends a picked file as the body of a signed-in route. Rejects with an `ApiError`. */
+export async function upload<Reply>(request: Upload<Reply>): Promise<Reply> {
+  const { status, body } = await sendFile({
+    method: request.method,
+    url: addressOf(request),
+    headers: { Authorization: await client.authorization(), 'Content-Type': request.contentType },
+    fileUri: request.file.uri,
+    onProgress: (fraction) => request.onProgress?.(fraction),
+  }).catch(unreachable);
+  if (status >= 300) throw refusal(status, body);
+  const reply = request.reply.safeParse(parseJson(body));
+  return reply.success ? reply.data : unreachable();
+}
