@@ -1,0 +1,4 @@
+import '../global.css';
+
+export { AppRoot as default } from '@/components/navigation/app-root';
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/dead-ends';

@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// A module is run when it is first used, so start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, {
+  input: require.resolve('./global.css'),
+  configPath: require.resolve('./tailwind.config.ts'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

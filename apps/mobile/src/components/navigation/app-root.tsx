@@ -1,0 +1,57 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { ConfirmHost } from '@/components/ui/confirm-host';
+import { ToastHost } from '@/components/ui/toast-host';
+import { useSnapshot } from '@/hooks/use-snapshot';
+import { useLanguage, useLanguageStore } from '@/store/language';
+import { persistOptions, queryClient } from '@/store/query-cache';
+import { FONT_FILES } from '@/theme/font-files';
+import { usePalette } from '@/theme/use-palette';
+import { UnreadableStorage } from './dead-ends';
+import { RootStack } from './root-stack';
+
+const IN_BROWSER = Platform.OS === 'web';
+
+void SplashScreen.preventAutoHideAsync();
+
+function useNavigationTheme() {
+  const { scheme, page } = usePalette();
+  return useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: page } };
+  }, [scheme, page]);
+}
+
+export function AppRoot() {
+  const phase = useSnapshot((snapshot) => snapshot.phase);
+  const language = useLanguage();
+  const languageRestored = useLanguageStore(({ restored }) => restored);
+  const theme = useNavigationTheme();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  // A browser swaps fonts in as they arrive; a phone would keep the wrong one.
+  const fontsSettled = IN_BROWSER || fontsLoaded || fontError !== null;
+  const ready = phase !== 'opening' && languageRestored && fontsSettled;
+
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  useEffect(() => {
+    if (IN_BROWSER) document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <ThemeProvider value={theme}>
+        <StatusBar style="auto" />
+        {ready && (phase === 'unreadable' ? <UnreadableStorage /> : <RootStack />)}
+        <ConfirmHost />
+        <ToastHost />
+      </ThemeProvider>
+    </PersistQueryClientProvider>
+  );
+}

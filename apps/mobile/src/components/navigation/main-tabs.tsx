@@ -1,0 +1,25 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useSession } from '@/hooks/use-session';
+import { FocusedOnly } from './focused-only';
+import { SignedInOnly } from './signed-in-only';
+import { TabBar, TABS } from './tab-bar';
+
+export function MainTabs() {
+  const signedIn = useSession() !== null;
+  return (
+    <Tabs
+      backBehavior={signedIn ? 'firstRoute' : 'none'}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => signedIn && <TabBar {...props} />}
+      screenLayout={({ route, children }) => (
+        <FocusedOnly>
+          {route.name === 'emergency' ? children : <SignedInOnly>{children}</SignedInOnly>}
+        </FocusedOnly>
+      )}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

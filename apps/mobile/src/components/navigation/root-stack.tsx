@@ -1,0 +1,36 @@
+import { canAdminister } from '@landslide/domain';
+import { Stack } from 'expo-router';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { useUser } from '@/hooks/use-session';
+import { FocusedOnly } from './focused-only';
+
+const SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade_from_bottom',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export function RootStack() {
+  const user = useUser();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation }}
+      screenLayout={({ children }) => <FocusedOnly>{children}</FocusedOnly>}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="sign-in" />
+      <Stack.Screen name="report/[id]/index" />
+      <Stack.Protected guard={user !== null}>
+        <Stack.Screen name="report/new" options={SHEET} />
+        <Stack.Screen name="report/[id]/edit" options={SHEET} />
+        <Stack.Screen name="search" />
+        <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={user !== null && canAdminister(user)}>
+        <Stack.Screen name="admin" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

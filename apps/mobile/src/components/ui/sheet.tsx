@@ -1,0 +1,21 @@
+import { Modal } from 'react-native';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { SheetPanel, type PanelContent } from './sheet-panel';
+
+export function Sheet({ open, ...panel }: PanelContent & { open: boolean }) {
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  return (
+    open && (
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={panel.title}
+        animationType={animation}
+        onRequestClose={panel.onClose}
+      >
+        <SheetPanel {...panel} />
+      </Modal>
+    )
+  );
+}

@@ -1,0 +1,4 @@
+import { useSnapshot } from './use-snapshot';
+
+export const useReport = (id: string) =>
+  useSnapshot(({ reports }) => reports.find((report) => report.id === id));

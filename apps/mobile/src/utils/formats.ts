@@ -1,0 +1,45 @@
+import { DAY_MS, HOUR_MS, type Position } from '@landslide/domain';
+
+const MINUTE_MS = 60_000;
+
+/** An ISO time or milliseconds since the epoch. */
+type Instant = string | number;
+
+interface AgoWords {
+  justNow: string;
+  minutesAgo: (minutes: number) => string;
+  hoursAgo: (hours: number) => string;
+}
+
+/** Formatters are slow to build, so each is built at its first use and kept. */
+function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (instant: Instant) =>
+    (formatter ??= new Intl.DateTimeFormat(locale, options)).format(new Date(instant));
+}
+
+export function createFormats(locale: string, words: AgoWords) {
+  const date = dateFormat(locale, { dateStyle: 'medium' });
+  const number = (value: number, maxDigits = 1) =>
+    value.toLocaleString(locale, { maximumFractionDigits: maxDigits });
+
+  return {
+    date,
+    number,
+    time: dateFormat(locale, { timeStyle: 'short' }),
+    timeWithSeconds: dateFormat(locale, { timeStyle: 'medium' }),
+    dateTime: dateFormat(locale, { dateStyle: 'medium', timeStyle: 'short' }),
+    weekday: dateFormat(locale, { weekday: 'short' }),
+    ago: (instant: Instant) => {
+      const elapsedMs = Date.now() - new Date(instant).getTime();
+      if (Math.abs(elapsedMs) >= DAY_MS) return date(instant);
+      if (elapsedMs >= HOUR_MS) return words.hoursAgo(Math.floor(elapsedMs / HOUR_MS));
+      return elapsedMs >= MINUTE_MS ? words.minutesAgo(Math.floor(elapsedMs / MINUTE_MS)) : words.justNow;
+    },
+    distance: (metres: number) => (metres < 1000 ? `${number(metres, 0)} m` : `${number(metres / 1000)} km`),
+    /** With a decimal point in every language, so that it can be pasted into any map. */
+    coordinates: ({ lat, lng }: Position) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;

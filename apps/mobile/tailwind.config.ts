@@ -1,0 +1,54 @@
+import nativewind from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
+import plugin from 'tailwindcss/plugin';
+import { FONTS, PALETTES, RADII, TOUCH_TARGET, WIDTHS } from './src/theme/tokens';
+import { channelsOf } from './src/theme/with-alpha';
+
+function mapEntries<Value, Mapped>(
+  record: Record<string, Value>,
+  map: (name: string, value: Value) => Mapped,
+) {
+  const kebab = (name: string) => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+  return Object.entries(record).map(([name, value]) => [kebab(name), map(kebab(name), value)] as const);
+}
+
+const inPixels = (sizes: Record<string, number>) =>
+  Object.fromEntries(mapEntries(sizes, (_, size) => `${size}px`));
+
+const variablesOf = (palette: Record<string, string>) =>
+  Object.fromEntries(
+    mapEntries(palette, (_, hex) => channelsOf(hex).join(' ')).map(([name, channels]) => [
+      `--${name}`,
+      channels,
+    ]),
+  );
+
+const gridSteps = Object.keys(defaultTheme.spacing).filter((step) => step !== 'px');
+
+export default {
+  content: ['./app/**/*.tsx', './src/**/*.tsx'],
+  presets: [nativewind],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(mapEntries(PALETTES.light, (name) => `rgb(var(--${name}) / <alpha-value>)`)),
+    },
+    // Pixels, not rem: a browser's text size then scales the text alone, as a phone's does.
+    spacing: inPixels({
+      ...Object.fromEntries(gridSteps.map((step) => [step, Number(step) * 4])),
+      px: 1,
+      touch: TOUCH_TARGET,
+    }),
+    fontFamily: FONTS,
+    extend: { borderRadius: inPixels(RADII), maxWidth: inPixels(WIDTHS) },
+  },
+  plugins: [
+    plugin((tailwind) => {
+      tailwind.addBase({
+        ':root': variablesOf(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variablesOf(PALETTES.dark) },
+      });
+    }),
+  ],
+} satisfies Config;
