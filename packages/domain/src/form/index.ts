@@ -1,1 +1,6 @@
-export {};
+export * from './check-draft';
+export * from './rescue-text';
+export * from './site-position';
+export * from './starting-fields';
+export * from './typed-number';
+export * from './typed-position';

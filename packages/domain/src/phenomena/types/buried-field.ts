@@ -10,9 +10,10 @@ export const buriedField: Phenomenon = {
   },
   opening: { en: 'Farmland has been buried.', vi: 'Ruộng vườn bị vùi lấp.' },
   pictogram: {
-    ground: '',
-    subject: '',
-    lines: '',
+    ground: 'M3 38h42v7H3Z',
+    subject: 'M3 13c5 0 6 7 9 10s5 2 7 7 8 3 10 8H3Z',
+    lines:
+      'M39 38v-13M39 29q-4.5 0-4.5-6q4.5 1 4.5 6M39 25q0-5 4.5-6q0 6-4.5 6M26 32v-9M26 27q-4.5 0-4.5-6q4.5 1 4.5 6M26 23q0-5 4.5-6q0 6-4.5 6M6.8 30a2.2 2.2 0 1 0 4.4 0a2.2 2.2 0 1 0 -4.4 0ZM17 34h.1',
   },
   urgency: 'medium',
   leading: [

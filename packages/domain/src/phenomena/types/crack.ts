@@ -12,9 +12,9 @@ export const crack: Phenomenon = {
   },
   opening: { en: 'A crack has opened.', vi: 'Xuất hiện vết nứt.' },
   pictogram: {
-    ground: '',
-    subject: '',
-    lines: '',
+    ground: 'M3 13h42v32H3Z',
+    subject: 'M18 13h12l-5 8 6 7-7 6 2 9-7-10 5-5-8-6Z',
+    lines: 'M31 28l7 2M19 33l-7 3M16 7H7l3-3M7 7l3 3M32 7h9l-3-3M41 7l-3 3',
   },
   urgency: 'medium',
   leading: [

@@ -13,9 +13,11 @@ export const embankmentCollapse: Phenomenon = {
   },
   opening: { en: 'A road embankment has given way.', vi: 'Taluy đường bị sạt lở.' },
   pictogram: {
-    ground: '',
-    subject: '',
-    lines: '',
+    ground: 'M3 22h24l-4 6 4 5-3 5 4 7H3Z',
+    subject:
+      'M33 21 44 27.9 40.5 31.6 33 30.4 30.4 25.2ZM30.4 38.6 33.6 36.4 37.2 38.2 37.2 42.2 32.2 43.2ZM41.8 39.7 44.4 40 45.4 42.5 43.7 44.5 40.7 42.9Z',
+    lines:
+      'M6 18H3.5v-5l3-1 3-5h8l4 5 4 1v5H23M12 18h5M7 12h14M6.4 18.5a2.6 2.6 0 1 0 5.2 0a2.6 2.6 0 1 0 -5.2 0ZM17.4 18.5a2.6 2.6 0 1 0 5.2 0a2.6 2.6 0 1 0 -5.2 0ZM7 27h4M15 27h3',
   },
   urgency: 'medium',
   leading: [

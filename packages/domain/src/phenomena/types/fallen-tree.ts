@@ -12,9 +12,10 @@ export const fallenTree: Phenomenon = {
   },
   opening: { en: 'Trees have fallen or tilted.', vi: 'Có cây bị đổ hoặc nghiêng.' },
   pictogram: {
-    ground: '',
-    subject: '',
-    lines: '',
+    ground: 'M3 30 45 42v3H3Z',
+    subject:
+      'M18.2 5.3 20.2 14.7 17.9 14 19.9 21.9 17.2 21.1 19.2 29 4.1 24.4 10.1 18.9 7.4 18.1 13.5 12.6 11.3 12ZM44.8 19.7 41.6 28 40.2 26.3 37.8 33.4 36.1 31.5 33.7 38.6 24.3 27.4 31.7 26.2 30 24.2 37.5 23 36.1 21.4Z',
+    lines: 'M10 32 11.6 26.7M25 36.3 29 33M29 7q7 1 11 8M40.5 10.5 40 15l-4.5-1',
   },
   urgency: 'low',
   leading: [

@@ -10,9 +10,10 @@ export const mudslide: Phenomenon = {
   },
   opening: { en: 'A mudslide has come down.', vi: 'Đã xảy ra lũ bùn đá.' },
   pictogram: {
-    ground: '',
-    subject: '',
-    lines: '',
+    ground: 'M3 45V22L14 6l7 8M45 45V20L35 5l-8 9',
+    subject: 'M21 14h6c-3 5 4 7 4 12s9 6 10 13c0 4-3 6-7 6H13c-4 0-7-2-6-6 2-6 14-6 14-12 0-4-4-8 0-13Z',
+    lines:
+      'M14.6 39a2.4 2.4 0 1 0 4.8 0a2.4 2.4 0 1 0 -4.8 0ZM28 37.5a3 3 0 1 0 6 0a3 3 0 1 0 -6 0ZM25 24q2 5-1 9M24 41h.1',
   },
   urgency: 'medium',
   leading: [

@@ -13,9 +13,10 @@ export const otherInstability: Phenomenon = {
   },
   opening: { en: 'The slope shows signs of instability.', vi: 'Sườn dốc có dấu hiệu mất ổn định.' },
   pictogram: {
-    ground: '',
-    subject: '',
-    lines: '',
+    ground: 'M3 45 19 8l17 37Z',
+    subject:
+      'M29.8 10.7 32.7 8.8 35.9 10.4 35.9 13.9 31.4 14.9ZM36.2 21.4 40.7 21.2 43.3 25.1 41 29.1 35.3 27.2ZM42.6 36.2 45.1 37.5 45.3 40.4 42.8 41.8 40.3 39Z',
+    lines: 'M19 24v10M19 39.5h.1',
   },
   urgency: 'medium',
   leading: [

@@ -1,0 +1,91 @@
+import type { z } from 'zod';
+import { PROBLEMS, type Problem } from '../common/problems';
+import { suggestUrgency } from '../phenomena/suggested-urgency';
+import {
+  contentFields,
+  eventTimeProblem,
+  namesItsSign,
+  reportContentSchema,
+  type ReportContent,
+} from '../report/content';
+import type { DraftFields } from '../report/draft';
+import type { Urgency } from '../report/kinds';
+import { photoListSchema } from '../report/photo';
+import { readCount } from './typed-number';
+
+export type DraftProblems = Partial<Record<keyof DraftFields, Problem>>;
+
+export interface FilingMoment {
+  nowMs: number;
+  /** The event time of the report being edited, which is not checked again while it is unchanged. */
+  filedEventAt?: string | null;
+}
+
+/** The reporter's own choice always wins over the suggestion. */
+export function urgencyOfDraft({
+  urgency,
+  type,
+  observations,
+}: Pick<DraftFields, 'urgency' | 'type' | 'observations'>): Urgency | null {
+  return urgency ?? (type && suggestUrgency({ type, observations }).urgency);
+}
+
+function problemOf(schema: z.ZodType, value: unknown): Problem | null {
+  const message = schema.safeParse(value).error?.issues[0]?.message;
+  if (message === undefined) return null;
+  return Object.hasOwn(PROBLEMS, message) ? (message as Problem) : 'required';
+}
+
+function signProblem({ type, otherText }: DraftFields): Problem | null {
+  if (type !== 'other_instability') return null;
+  const sign = contentFields.otherText.safeParse(otherText);
+  return sign.success && namesItsSign({ type, otherText: sign.data }) ? null : 'other_text_length';
+}
+
+function positionProblem(position: DraftFields['position']): Problem | null {
+  if (!position) return 'location_required';
+  return (
+    problemOf(contentFields.lat, position.lat) ??
+    problemOf(contentFields.lng, position.lng) ??
+    problemOf(contentFields.accuracyM, position.accuracyM)
+  );
+}
+
+export function draftTimeProblem(
+  eventAt: string | null,
+  { nowMs, filedEventAt }: FilingMoment,
+): Problem | null {
+  if (eventAt === null) return 'required';
+  if (filedEventAt && Date.parse(eventAt) === Date.parse(filedEventAt)) return null;
+  return eventTimeProblem(eventAt, nowMs) ?? problemOf(contentFields.eventAt, eventAt);
+}
+
+/** Turns a form into the report to file, or names what is wrong with every field at once. */
+export function checkDraft(
+  fields: DraftFields,
+  moment: FilingMoment,
+): { content: ReportContent } | { problems: DraftProblems } {
+  const people = readCount(fields.peopleAffected);
+  const found = Object.entries({
+    photos: problemOf(photoListSchema, fields.photos),
+    type: problemOf(contentFields.type, fields.type),
+    otherText: signProblem(fields),
+    observations: problemOf(contentFields.observations, fields.observations),
+    position: positionProblem(fields.position),
+    placeName: problemOf(contentFields.placeName, fields.placeName),
+    eventAt: draftTimeProblem(fields.eventAt, moment),
+    description: problemOf(contentFields.description, fields.description),
+    peopleAffected: 'problem' in people ? people.problem : null,
+  }).filter(([, problem]) => problem !== null);
+  if ('problem' in people || found.length > 0) return { problems: Object.fromEntries(found) };
+
+  return {
+    content: reportContentSchema.parse({
+      ...fields,
+      ...fields.position,
+      otherText: fields.type === 'other_instability' ? fields.otherText : null,
+      urgency: urgencyOfDraft(fields),
+      peopleAffected: people.value,
+    }),
+  };
+}

@@ -1,0 +1,33 @@
+import type { ReportContent } from '../report/content';
+import { draftFieldsSchema, type DraftFields } from '../report/draft';
+import type { ListedPhoto } from '../report/photo';
+
+export const blankFields = (nowMs: number): DraftFields =>
+  draftFieldsSchema.parse({ eventAt: new Date(nowMs).toISOString() });
+
+/** A filed report as a form to edit. */
+export function fieldsOfReport(report: ReportContent & { photos: readonly ListedPhoto[] }): DraftFields {
+  const { lat, lng, accuracyM, locationAdjusted } = report;
+  return draftFieldsSchema.parse({
+    ...report,
+    position: { lat, lng, accuracyM, locationAdjusted },
+    otherText: report.otherText ?? '',
+    placeName: report.placeName ?? '',
+    peopleAffected: report.peopleAffected?.toString() ?? '',
+  });
+}
+
+function ownWork(fields: DraftFields, start: DraftFields): string {
+  const isFirstFix = start.position === null && fields.position?.locationAdjusted === false;
+  const observations = Object.entries(fields.observations).sort(([a], [b]) => (a < b ? -1 : 1));
+  // Parsing puts the keys in one order.
+  return JSON.stringify({
+    ...draftFieldsSchema.parse(fields),
+    observations,
+    ...(isFirstFix && { position: null }),
+  });
+}
+
+/** Whether closing the form would lose something. A position that GPS filled in by itself is no loss. */
+export const hasUnsavedWork = (fields: DraftFields, start: DraftFields) =>
+  ownWork(fields, start) !== ownWork(start, start);
