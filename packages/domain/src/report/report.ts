@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { userSchema } from '../account/user';
 import { assessmentSchema } from './assessment';
 import { FILED_STATUSES, PHENOMENON_TYPES, STATUSES, URGENCIES } from './kinds';
 import { photoSchema } from './photo';
@@ -70,6 +71,8 @@ export const changesSchema = z.object({
   reports: z.array(reportSchema),
   cursor: z.string(),
   more: z.boolean(),
+  /** The caller, whose role decided what this page holds. */
+  user: userSchema,
 });
 export type Changes = z.output<typeof changesSchema>;
 
