@@ -4,3 +4,4 @@ export * from './site-position';
 export * from './starting-fields';
 export * from './typed-number';
 export * from './typed-position';
+export * from './written-fields';

@@ -19,8 +19,9 @@ describe('which fix wins', () => {
     [10, 0, true],
     [11, 59_999, false],
     [100, 60_000, true],
-    [101, HOUR_MS, false],
-    [null, HOUR_MS, false],
+    [101, 179_999, false],
+    [null, 179_999, false],
+    [900, 180_000, true],
   ])('a fix of %s m after %s ms ends the search: %s', (accuracyM, listenedMs, settled) => {
     expect(isFixSettled(fix(accuracyM), listenedMs)).toBe(settled);
   });

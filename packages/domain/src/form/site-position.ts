@@ -14,6 +14,7 @@ export interface GpsFix extends Position {
 const FIX_FRESH_MS = 60_000;
 /** About the best that a phone does under open sky. */
 const SHARP_FIX_M = 10;
+const SEARCH_MAX_MS = 180_000;
 
 const spreadM = (fix: GpsFix) => fix.accuracyM ?? Infinity;
 
@@ -26,11 +27,12 @@ export function betterFix(held: GpsFix | null, incoming: GpsFix): GpsFix {
 }
 
 /**
- * Whether to stop listening. The position must not follow a reporter who walks away to safety, so a fix
- * that is merely good enough is kept once the receiver has had a minute to improve it.
+ * Whether to stop listening. The position must not follow a reporter who walks away to safety, so the
+ * longer the receiver has had since its first fix, the less is asked of it.
  */
-export function isFixSettled(fix: GpsFix, listenedMs: number): boolean {
-  return spreadM(fix) <= (listenedMs >= FIX_FRESH_MS ? LIMITS.goodAccuracyM : SHARP_FIX_M);
+export function isFixSettled(fix: GpsFix, sinceFirstFixMs: number): boolean {
+  if (sinceFirstFixMs >= SEARCH_MAX_MS) return true;
+  return spreadM(fix) <= (sinceFirstFixMs >= FIX_FRESH_MS ? LIMITS.goodAccuracyM : SHARP_FIX_M);
 }
 
 export function positionOfFix({ lat, lng, accuracyM }: GpsFix): SitePosition {

@@ -48,6 +48,16 @@ export const COMMON_QUESTIONS: readonly Question[] = [
       { key: 'none', en: 'Nothing unusual', vi: 'Không có gì lạ' },
     ],
   }),
+  oneOf({
+    key: 'timing',
+    label: { en: 'How sure is the event time?', vi: 'Thời điểm xảy ra chắc đến đâu?' },
+    topic: { en: 'Time', vi: 'Thời điểm' },
+    answers: [
+      { key: 'witnessed', en: 'Saw it happen', vi: 'Tận mắt chứng kiến' },
+      { key: 'within_hours', en: 'Right to a few hours', vi: 'Lệch vài giờ' },
+      { key: 'found_later', en: 'Found it later', vi: 'Phát hiện sau' },
+    ],
+  }),
 ];
 
 /** Asked beside the position. */
@@ -58,18 +68,6 @@ export const VIEWPOINT_QUESTION = oneOf({
   answers: [
     { key: 'beside', en: 'Beside it', vi: 'Ngay bên cạnh' },
     { key: 'distant', en: 'From a distance', vi: 'Từ xa' },
-  ],
-});
-
-/** Asked beside the event time. */
-export const TIMING_QUESTION = oneOf({
-  key: 'timing',
-  label: { en: 'How sure is the time?', vi: 'Thời điểm này chắc đến đâu?' },
-  topic: { en: 'Time', vi: 'Thời điểm' },
-  answers: [
-    { key: 'witnessed', en: 'Saw it happen', vi: 'Tận mắt chứng kiến' },
-    { key: 'within_hours', en: 'Right to a few hours', vi: 'Lệch vài giờ' },
-    { key: 'found_later', en: 'Found it later', vi: 'Phát hiện sau' },
   ],
 });
 

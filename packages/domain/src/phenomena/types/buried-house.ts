@@ -10,7 +10,7 @@ export const buriedHouse: Phenomenon = {
   },
   opening: { en: 'Earth has come down on a home.', vi: 'Đất đá vùi lấp nhà ở.' },
   pictogram: {
-    ground: 'M19 29V21l12-11 12 11v21',
+    ground: 'M18 22 31 10l12 11v21',
     subject: 'M3 11c5 0 6 6 9 9s5 3 8 7 6 3 9 6 4 5 8 6 6 3 8 6H3Z',
     lines:
       'M16 23.5 31 10l15 13.5M31 22h6v6h-6ZM7.8 30a2.2 2.2 0 1 0 4.4 0a2.2 2.2 0 1 0 -4.4 0ZM17.4 38a2.6 2.6 0 1 0 5.2 0a2.6 2.6 0 1 0 -5.2 0ZM9 39h.1M29 41h.1',

@@ -16,7 +16,7 @@ export const erosion: Phenomenon = {
     ground: 'M3 13h27l-1 5c-10 0-15 5-14 11 1 7 6 12 12 16H3Z',
     subject:
       'M30.4 22.6 33.6 20.4 37.2 22.2 37.2 26.2 32.2 27.2ZM16 34q3.6-4 7.2 0t7.2 0 7.3 0 7.3 0v11H27q-8-5-11-11Z',
-    lines: 'M8 13 6 8M8 13l2-5M21 13l-2-5M21 13l2-5M29 40q3-3 6 0t6 0M39 14l1 3',
+    lines: 'M8 13 6 8M8 13l2-5M21 13l-2-5M21 13l2-5M29 40q3-3 6 0t6 0',
   },
   urgency: 'low',
   leading: [

@@ -10,10 +10,10 @@ export const mudslide: Phenomenon = {
   },
   opening: { en: 'A mudslide has come down.', vi: 'Đã xảy ra lũ bùn đá.' },
   pictogram: {
-    ground: 'M3 45V22L14 6l7 8M45 45V20L35 5l-8 9',
-    subject: 'M21 14h6c-3 5 4 7 4 12s9 6 10 13c0 4-3 6-7 6H13c-4 0-7-2-6-6 2-6 14-6 14-12 0-4-4-8 0-13Z',
+    ground: 'M3 21c9 7 14 24 30 24H3Z',
+    subject: 'M3 8c5 0 5 5 9 6s4 6 8 7 4 6 8 6 5 3 8 3c5 0 5 4 6 7 4 1 4 8 0 8h-9C17 45 12 28 3 21Z',
     lines:
-      'M14.6 39a2.4 2.4 0 1 0 4.8 0a2.4 2.4 0 1 0 -4.8 0ZM28 37.5a3 3 0 1 0 6 0a3 3 0 1 0 -6 0ZM25 24q2 5-1 9M24 41h.1',
+      'M29.4 37a2.6 2.6 0 1 0 5.2 0a2.6 2.6 0 1 0 -5.2 0ZM8 18l4 4M17 26q2 5 6 8M39 40h.1M22 6l-2 5M30 5l-2 5M38 4l-2 5M30 15l-2 5M38 14l-2 5M45 13l-2 5',
   },
   urgency: 'medium',
   leading: [
