@@ -1,0 +1,48 @@
+import { isDecided, type Report } from '@landslide/domain';
+import { blankEntry, type Entry, type QueuedDecision, type Unsent } from './entry';
+import { changeEveryPhoto } from './held-photos';
+import { versionOf } from './version';
+
+/** Below every real revision, so that whatever the restored server says replaces this copy. */
+const FORGOTTEN_REVISION = -1;
+
+export const isForgotten = (entry: Entry) => entry.remote?.revision === FORGOTTEN_REVISION;
+
+function decisionsBy(userId: string, report: Report): QueuedDecision[] {
+  return report.statusEvents
+    .filter(({ byUserId, to, comment }) => byUserId === userId && (isDecided(to) || comment !== null))
+    .map(({ id, to, comment, at }) => ({
+      id,
+      to,
+      comment,
+      at,
+      seenUpdatedAt: report.updatedAt,
+      assessment: report.assessment?.byUserId === userId ? report.assessment : null,
+    }));
+}
+
+const resendOf = (report: Report): Unsent => ({
+  version: versionOf(report),
+  queuedEventId: report.statusEvents.find(({ from }) => from === 'draft')?.id ?? null,
+  isResend: true,
+  refusal: null,
+});
+
+/**
+ * Queues again all that this person had delivered. The download that follows clears whatever the restored
+ * server still has, and the rest is sent.
+ */
+export function afterRestore(entry: Entry, formerUserId: string): Entry {
+  const { remote } = entry;
+  if (!remote || isForgotten(entry)) return entry;
+  const decisions = [...decisionsBy(formerUserId, remote), ...entry.decisions];
+  if (!entry.isMine && decisions.length === 0 && !entry.notice) return blankEntry(entry.id);
+  const forgotten = { ...entry, decisions, remote: { ...remote, revision: FORGOTTEN_REVISION }, wait: null };
+  if (!entry.isMine) return forgotten;
+  const resend = resendOf(remote);
+  return {
+    ...changeEveryPhoto(forgotten, (held) => ({ ...held, sentBytes: 0, wait: null, failure: null })),
+    unsent: entry.unsent ? { ...entry.unsent, queuedEventId: resend.queuedEventId, refusal: null } : resend,
+    unsentWeather: entry.unsentWeather ?? remote.weather,
+  };
+}

@@ -1,0 +1,86 @@
+import { isDecided, type ListedPhoto, type ReportContent } from '@landslide/domain';
+import type { Entry, Version } from './entry';
+import { formDiscarded } from './forms';
+import { changeEveryPhoto, freshPhoto, keepPhotosWhere, remotePhotos } from './held-photos';
+import { currentVersion, nextUpdatedAt, saysTheSame, versionOf } from './version';
+
+/** Queues a version after all that this device has seen. It replaces any that was still unsent. */
+export function queueVersion(entry: Entry, version: Omit<Version, 'updatedAt'>, nowMs: number): Entry {
+  const unsent = {
+    version: { ...version, updatedAt: nextUpdatedAt(entry, nowMs) },
+    queuedEventId: entry.unsent?.queuedEventId ?? null,
+    isResend: false,
+    refusal: null,
+  };
+  return { ...entry, unsent, wait: null };
+}
+
+export interface Submission {
+  content: ReportContent;
+  photos: ListedPhoto[];
+  queuedEventId: string;
+}
+
+/** A new photo whose file was never kept is then shown as failed, and not waited for in silence. */
+function answerForPhotos(entry: Entry, photos: readonly ListedPhoto[], nowMs: number): Entry {
+  const known = new Set(remotePhotos(entry).map(({ id }) => id));
+  const added = photos.filter(({ id }) => !known.has(id)).map(({ id }) => [id, freshPhoto(nowMs)] as const);
+  return { ...entry, heldPhotos: { ...Object.fromEntries(added), ...entry.heldPhotos } };
+}
+
+function queueSubmission(entry: Entry, { content, photos, queuedEventId }: Submission, nowMs: number): Entry {
+  const current = currentVersion(entry);
+  const said = { ...content, photos, deleted: false };
+  if (!current) {
+    const at = new Date(nowMs).toISOString();
+    const version = { ...said, createdAt: at, updatedAt: at };
+    const unsent = { version, queuedEventId, isResend: false, refusal: null };
+    return { ...answerForPhotos(entry, photos, nowMs), unsent };
+  }
+  if (current.deleted) {
+    return { ...entry, notice: { kind: 'edit_superseded', description: content.description } };
+  }
+  const late = entry.remote?.lateVersion;
+  const isRepeat = saysTheSame(said, current) || (late && !entry.unsent && saysTheSame(said, late));
+  if (isRepeat && !entry.unsent?.refusal) return entry;
+  // An edit of a decided report is queued too: the server keeps it as the late version.
+  return queueVersion(
+    answerForPhotos(entry, photos, nowMs),
+    { ...said, createdAt: current.createdAt },
+    nowMs,
+  );
+}
+
+export function submitted(entry: Entry, submission: Submission, nowMs: number): Entry {
+  return formDiscarded({ ...queueSubmission(entry, submission, nowMs), draft: null });
+}
+
+export function withdrawn(entry: Entry, nowMs: number): Entry {
+  // Content that the server has refused would take the withdrawal down with it.
+  const version = entry.unsent?.refusal && entry.remote ? versionOf(entry.remote) : currentVersion(entry);
+  if (!version || version.deleted) return entry;
+  return formDiscarded(queueVersion(entry, { ...version, deleted: true }, nowMs));
+}
+
+export function retried(entry: Entry): Entry {
+  return {
+    ...changeEveryPhoto(entry, (held) => ({ ...held, wait: null, failure: null })),
+    unsent: entry.unsent && { ...entry.unsent, refusal: null },
+    wait: null,
+  };
+}
+
+export function withoutFailedPhotos(entry: Entry, nowMs: number): Entry {
+  const version = currentVersion(entry);
+  const arrived = new Set(remotePhotos(entry).flatMap(({ id, remoteUrl }) => (remoteUrl ? [id] : [])));
+  const hasFailed = (id: string) => Boolean(entry.heldPhotos[id]?.failure) && !arrived.has(id);
+  const lighter = keepPhotosWhere(entry, (id) => !hasFailed(id));
+  if (!version?.photos.some(({ id }) => hasFailed(id))) return lighter;
+  // A decided report waits for nothing, and can no longer be edited.
+  if (!entry.unsent && entry.remote && isDecided(entry.remote.status)) return lighter;
+  return queueVersion(
+    lighter,
+    { ...version, photos: version.photos.filter(({ id }) => !hasFailed(id)) },
+    nowMs,
+  );
+}

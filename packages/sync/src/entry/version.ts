@@ -1,0 +1,44 @@
+import {
+  contentOf,
+  hasSameContent,
+  type ListedPhoto,
+  type OwnerVersion,
+  type Report,
+} from '@landslide/domain';
+import type { Entry, Version } from './entry';
+
+type Comparable = Omit<OwnerVersion, 'photos' | 'updatedAt'> & { photos: readonly { id: string }[] };
+
+const photoIds = (version: Comparable) => version.photos.map(({ id }) => id).join();
+
+export const saysTheSame = (a: Comparable, b: Comparable) =>
+  a.deleted === b.deleted && photoIds(a) === photoIds(b) && hasSameContent(a, b);
+
+const listed = ({ id, width, height, bytes, source, sha256 }: ListedPhoto): ListedPhoto => ({
+  id,
+  width,
+  height,
+  bytes,
+  source,
+  sha256,
+});
+
+export const versionOf = (report: Report): Version => ({
+  ...contentOf(report),
+  photos: report.photos.map(listed),
+  createdAt: report.createdAt,
+  updatedAt: report.updatedAt,
+  deleted: report.deleted,
+});
+
+/** The owner's latest version that this device knows. */
+export function currentVersion(entry: Entry): Version | null {
+  return entry.unsent?.version ?? (entry.remote && versionOf(entry.remote));
+}
+
+/** An `updatedAt` after every version that this device has seen, even when its clock has gone back. */
+export function nextUpdatedAt({ unsent, remote }: Entry, nowMs: number): string {
+  const earlier = [unsent?.version, remote, remote?.lateVersion];
+  const floorsMs = earlier.map((version) => (version ? Date.parse(version.updatedAt) + 1 : 0));
+  return new Date(Math.max(nowMs, ...floorsMs)).toISOString();
+}

@@ -1,0 +1,36 @@
+import { LIMITS } from '@landslide/domain';
+
+/** A third of the timeout, so a piece survives the link slowing to a third, and a cut wastes little. */
+const TARGET_MS = 5000;
+/** A measurement this old may be of another network. */
+const STALE_MS = 60_000;
+
+export interface PaceLimits {
+  least: number;
+  /** The size for a link that has not been measured. */
+  first: number;
+  most: number;
+}
+
+/** Sizes requests, in bytes or in reports, so that each takes about five seconds. */
+export function createPace({ least, first, most }: PaceLimits, now: () => number) {
+  let measured: { size: number; atMs: number } | null = null;
+
+  const fresh = () => (measured && Math.abs(now() - measured.atMs) < STALE_MS ? measured.size : null);
+  function settleOn(size: number): void {
+    measured = { size: Math.max(least, Math.min(most, Math.floor(size))), atMs: now() };
+  }
+
+  return {
+    size: (unmeasured = first) => fresh() ?? Math.min(unmeasured, measured?.size ?? most),
+    /** `allowed` is what `size` gave. A last piece is mostly round trip, and says little of the speed. */
+    arrived(sent: number, allowed: number, elapsedMs: number): void {
+      const fitting = (sent * TARGET_MS) / Math.max(1, elapsedMs);
+      settleOn(sent < allowed && elapsedMs < TARGET_MS ? Math.max(allowed, fitting) : fitting);
+    },
+    /** One early break says nothing of the speed. A timeout, or a second break, does. */
+    missed(sent: number, elapsedMs: number, isRepeat: boolean): void {
+      if (isRepeat || elapsedMs >= LIMITS.requestTimeoutMs - TARGET_MS) settleOn(Math.min(first, sent / 2));
+    },
+  };
+}

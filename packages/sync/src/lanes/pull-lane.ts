@@ -1,0 +1,112 @@
+import type { User } from '@landslide/domain';
+import { failureOf } from '../api-error';
+import { afterRestore } from '../entry/after-restore';
+import { blankEntry } from '../entry/entry';
+import { PROMPT_SCHEDULE, remainingMs, waitAgain, type Wait } from '../entry/wait';
+import { firstBookmark, readBookmark, rewound, writeBookmark, type Bookmark } from '../storage/bookmark';
+import { dropCache, trimCache } from '../storage/eviction';
+import { blame } from './blame';
+import { fetchPage, type Page } from './fetch-page';
+import { takeIn, type Lane, type LaneContext } from './lane';
+import { createPace } from './pace';
+
+const PULL_EVERY_MS = 20_000;
+const PAGE_REPORTS = { least: 1, first: 20, most: 200 };
+
+interface Listeners {
+  onUser(user: User): Promise<void>;
+  onCaughtUp(at: string): void;
+  idsInUse(): readonly string[];
+}
+
+/** The server's changes, a page at a time. The bookmark moves only after the page is on the disk. */
+export function createPullLane(context: LaneContext, listeners: Listeners) {
+  const { ports, shelf, entries, api, user } = context;
+  const now = () => ports.clock.now();
+  const pace = createPace(PAGE_REPORTS, now);
+  let wait: Wait | null = null;
+  let isWanted = true;
+  /** The bookmark while it is ahead of the disk. */
+  let unsaved: Bookmark | null = null;
+
+  async function keep(bookmark: Bookmark): Promise<void> {
+    unsaved = bookmark;
+    await entries.flush();
+    if (entries.isFailing()) return;
+    await writeBookmark(shelf, bookmark).then(
+      () => (unsaved = null),
+      () => ports.onFault({ stage: 'pull', code: 'storage_failed' }),
+    );
+  }
+
+  /** When the server was restored or the person's rights changed, the download starts again. */
+  async function startOverIfNeeded(bookmark: Bookmark, epoch: string, reader: User): Promise<boolean> {
+    const wasRestored = bookmark.epoch !== null && bookmark.epoch !== epoch;
+    const isNewAccount = reader.id !== bookmark.userId;
+    if (!wasRestored && !isNewAccount && reader.role === bookmark.role) return false;
+    for (const { id } of entries.all()) {
+      await entries.note(id, (entry) => {
+        if (wasRestored) return afterRestore(entry, bookmark.userId);
+        // The address has a new account, to which the deleted one's reports are closed.
+        return entry.remote?.ownerId === bookmark.userId && isNewAccount ? blankEntry(id) : entry;
+      });
+    }
+    await dropCache(entries);
+    await keep(firstBookmark(reader, epoch));
+    return true;
+  }
+
+  async function apply(bookmark: Bookmark, page: Page): Promise<void> {
+    if (page.user) await listeners.onUser(page.user);
+    const startsOver = await startOverIfNeeded(bookmark, page.epoch, user());
+    if (startsOver || page.more) isWanted = true;
+    // After a restore the first page clears at once what the server still has.
+    await Promise.all(page.reports.map((report) => takeIn(context, report)));
+    if (page.reports.length > 0) await trimCache(entries, listeners.idsInUse());
+    if (startsOver) return;
+
+    const syncedAt = page.more ? bookmark.syncedAt : new Date(now()).toISOString();
+    await keep({ ...bookmark, ...page.next, epoch: page.epoch, syncedAt });
+    if (syncedAt !== null) listeners.onCaughtUp(syncedAt);
+  }
+
+  async function recover(bookmark: Bookmark, error: unknown): Promise<void> {
+    const failure = await blame(context, error);
+    if (!failure) {
+      isWanted = true;
+      return;
+    }
+    wait = waitAgain(wait, PROMPT_SCHEDULE, now());
+    if (failure.kind === 'later') ports.onFault({ stage: 'pull', code: 'server_error' });
+    if (failure.kind !== 'refused') return;
+    ports.onFault({ stage: 'pull', code: 'refused' });
+    await keep(rewound(bookmark));
+  }
+
+  async function step(): Promise<void> {
+    isWanted = false;
+    let bookmark = unsaved ?? (await readBookmark(shelf)) ?? firstBookmark(user(), null);
+    if (entries.takeNewDamage()) await keep((bookmark = rewound(bookmark)));
+
+    const [size, startMs] = [pace.size(), now()];
+    let page: Page;
+    try {
+      page = await fetchPage(api, bookmark, size);
+    } catch (error) {
+      if (failureOf(error).kind === 'unreachable') pace.missed(size, now() - startMs, false);
+      return recover(bookmark, error);
+    }
+    pace.arrived(page.reports.length, size, now() - startMs);
+    await apply(bookmark, page);
+    wait = { failures: 0, fromMs: now(), forMs: PULL_EVERY_MS };
+  }
+
+  const lane: Lane = { stage: 'pull', dueInMs: () => (isWanted ? 0 : remainingMs(wait, now())), step };
+  return {
+    ...lane,
+    isFailing: () => unsaved !== null,
+    want(): void {
+      isWanted = true;
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  decisionSchema,
+  draftFieldsSchema,
+  idSchema,
+  LIMITS,
+  listedPhotoSchema,
+  needsComment,
+  photoListSchema,
+  PROBLEMS,
+  reportContentSchema,
+  weatherInputSchema,
+  type Position,
+} from '@landslide/domain';
+import { isForgotten } from './entry/after-restore';
+import { decisionQueued } from './entry/decisions';
+import { blankEntry, isFiled, type Entry } from './entry/entry';
+import { retried, submitted, withdrawn, withoutFailedPhotos } from './entry/filing';
+import { autosaved, draftDeleted, draftSaved, formDiscarded } from './entry/forms';
+import { freshPhoto } from './entry/held-photos';
+import type { FieldClient } from './field-client';
+import { photoFileName } from './photo-file-name';
+import type { Ports } from './ports';
+import type { Workspace } from './workspace';
+
+function ownersOnly(entry: Entry): Entry {
+  if (!entry.isMine) throw new Error('Only its owner can change a report.');
+  return entry;
+}
+
+/** The record does not wait for this, and a report without weather is complete. */
+async function fetchWeather({ context, review }: Workspace, id: string, { lat, lng }: Position) {
+  const query = { lat: lat.toFixed(6), lng: lng.toFixed(6) };
+  const call = { path: '/weather', query, reply: weatherInputSchema, timeoutMs: LIMITS.weatherTimeoutMs };
+  const unsentWeather = await context.api.call(call).catch(() => null);
+  if (!unsentWeather) return;
+  await context.entries.note(id, (entry) => (isFiled(entry) ? { ...entry, unsentWeather } : entry));
+  review();
+}
+
+/** What a person does to reports. Each is one atomic change to one entry, stored before it resolves. */
+export function createReportCommands(ports: Ports, workspace: () => Workspace) {
+  const now = () => ports.clock.now();
+
+  async function change(id: string, update: (entry: Entry) => Entry | Promise<Entry>): Promise<void> {
+    await workspace().context.entries.change(idSchema.parse(id), update);
+  }
+
+  async function queue(id: string, update: (entry: Entry) => Entry): Promise<void> {
+    const { context, review } = workspace();
+    await change(id, update);
+    if (context.link.state() === 'offline') context.link.wake();
+    review();
+  }
+
+  return {
+    async keepPhoto(reportId, { jpeg, ...size }) {
+      const sha256 = await ports.sha256(jpeg);
+      const photo = listedPhotoSchema.parse({ ...size, id: ports.newId(), bytes: jpeg.length, sha256 });
+      await change(reportId, async (entry) => {
+        await ports.files.write(photoFileName(entry.id, photo.id), jpeg);
+        return { ...entry, heldPhotos: { ...entry.heldPhotos, [photo.id]: freshPhoto(now()) } };
+      });
+      return photo;
+    },
+    autosave: (id, fields) => change(id, (entry) => autosaved(entry, draftFieldsSchema.parse(fields), now())),
+    discardForm: (id) => change(id, formDiscarded),
+    saveDraft: (id, fields) =>
+      change(id, (entry) => draftSaved(entry, draftFieldsSchema.parse(fields), now())),
+    deleteDraft: (id) => change(id, draftDeleted),
+    async clearDrafts() {
+      const unfiled = workspace()
+        .context.entries.all()
+        .filter((entry) => !isFiled(entry));
+      for (const { id } of unfiled) await change(id, draftDeleted);
+    },
+
+    async submit(id, content, photos) {
+      const current = workspace();
+      const submission = {
+        content: reportContentSchema.parse(content),
+        photos: photoListSchema.parse(photos),
+        queuedEventId: ports.newId(),
+      };
+      const firstFilings: string[] = [];
+      await queue(id, (entry) => {
+        if (!isFiled(entry)) firstFilings.push(entry.id);
+        return submitted(ownersOnly(entry), submission, now());
+      });
+      for (const filed of firstFilings) current.background.run(fetchWeather(current, filed, content));
+    },
+    withdraw: (id) => queue(id, (entry) => withdrawn(ownersOnly(entry), now())),
+    async decide(id, decision) {
+      const { comment, assessment } = decisionSchema.parse(decision);
+      const { to, seenUpdatedAt } = decision;
+      if (needsComment(to) && comment === null) throw new Error(PROBLEMS.comment_required.en);
+      const queued = {
+        id: ports.newId(),
+        to,
+        comment,
+        seenUpdatedAt,
+        assessment,
+        at: new Date(now()).toISOString(),
+      };
+      await queue(id, (entry) => {
+        if (!isFiled(entry)) throw new Error('This report is not on the device. Open it again.');
+        return decisionQueued(entry, queued);
+      });
+    },
+    async retry(id) {
+      workspace().context.link.wake();
+      await queue(id, retried);
+    },
+    sendWithoutFailedPhotos: (id) => queue(id, (entry) => withoutFailedPhotos(entry, now())),
+    dismissNotice: (id) =>
+      change(id, (entry) => {
+        const isGoneFromServer = isForgotten(entry) && !entry.isMine && entry.decisions.length === 0;
+        return isGoneFromServer ? blankEntry(entry.id) : { ...entry, notice: null };
+      }),
+  } satisfies Partial<FieldClient>;
+}

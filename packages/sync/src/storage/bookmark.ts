@@ -1,0 +1,42 @@
+import { ROLES, type User } from '@landslide/domain';
+import { z } from 'zod';
+import { parseJson } from '../parse-json';
+import type { Shelf } from './shelf';
+
+const NAME = 'bookmark';
+
+/** How far the download has come, and for whom. Losing it costs only a download. */
+const bookmarkSchema = z.object({
+  format: z.literal(1),
+  userId: z.string(),
+  role: z.enum(ROLES),
+  epoch: z.string().nullable(),
+  cursor: z.string().nullable(),
+  /** A manager starts with searches for the open reports and their own, in place of all history. */
+  backfill: z
+    .object({ of: z.enum(['open', 'own']), after: z.string().nullable(), count: z.int() })
+    .nullable(),
+  syncedAt: z.string().nullable(),
+});
+export type Bookmark = z.output<typeof bookmarkSchema>;
+
+export const firstBookmark = (user: Pick<User, 'id' | 'role'>, epoch: string | null): Bookmark => ({
+  format: 1,
+  userId: user.id,
+  role: user.role,
+  epoch,
+  cursor: null,
+  backfill: user.role === 'manager' ? { of: 'open', after: null, count: 0 } : null,
+  syncedAt: null,
+});
+
+export async function readBookmark(shelf: Shelf): Promise<Bookmark | null> {
+  return parseJson(bookmarkSchema, (await shelf.read(NAME)) ?? '')?.value ?? null;
+}
+
+export const writeBookmark = (shelf: Shelf, bookmark: Bookmark) =>
+  shelf.write(NAME, JSON.stringify(bookmark));
+
+/** The same person and epoch, with everything still to download. */
+export const rewound = (bookmark: Bookmark): Bookmark =>
+  firstBookmark({ id: bookmark.userId, role: bookmark.role }, bookmark.epoch);

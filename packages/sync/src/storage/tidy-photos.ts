@@ -1,0 +1,35 @@
+import type { Entry } from '../entry/entry';
+import { dropExpiredPhotos } from '../entry/held-photos';
+import { photoInFileName } from '../photo-file-name';
+import type { Ports } from '../ports';
+import type { Entries } from './entries';
+import type { Shelf } from './shelf';
+
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+/** Removes photos that are past their time, and files that a stop at the wrong moment left behind. */
+export async function tidyPhotos({ store, files, clock }: Ports, shelf: Shelf, entries: Entries) {
+  const expire = (entry: Entry) => dropExpiredPhotos(entry, clock.now());
+  for (const entry of entries.all()) {
+    if (expire(entry) !== entry) await entries.change(entry.id, expire);
+  }
+
+  const fileNames = await files.list();
+  const otherShelves = [
+    ...(await store.keys()).filter((key) => shelf.nameInKey(key) === null),
+    ...fileNames.filter((name) => shelf.nameInFile(name) === null && !photoInFileName(name)),
+  ];
+  // Photos of everyone who uses this device share one folder.
+  const spared = new Set([...(otherShelves.join().match(UUID) ?? []), ...entries.damagedIds]);
+  const held = new Set(entries.all().flatMap((entry) => Object.keys(entry.heldPhotos)));
+
+  for (const name of fileNames) {
+    const photo = photoInFileName(name);
+    if (!photo || spared.has(photo.reportId) || held.has(photo.photoId)) continue;
+    // Under the entry's lock, since a form may be keeping this very photo.
+    await entries.change(photo.reportId, async (entry) => {
+      if (!entry.heldPhotos[photo.photoId]) await files.remove(name);
+      return entry;
+    });
+  }
+}

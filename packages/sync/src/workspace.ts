@@ -1,0 +1,131 @@
+import type { User } from '@landslide/domain';
+import { createBackground } from './background';
+import type { Entry } from './entry/entry';
+import { cutWaitsShort } from './entry/outbox';
+import type { LaneContext } from './lanes/lane';
+import { createPhotoLane } from './lanes/photo-lane';
+import { createPullLane } from './lanes/pull-lane';
+import { createScheduler } from './lanes/scheduler';
+import { createWordsLane } from './lanes/words-lane';
+import type { Link } from './net/link';
+import { createTransport } from './net/transport';
+import type { Ports } from './ports';
+import { createAuthorizedApi } from './session/authorized-api';
+import type { Sessions } from './session/sessions';
+import type { Session } from './snapshot';
+import { readBookmark } from './storage/bookmark';
+import { openEntries } from './storage/entries';
+import { openShelf } from './storage/shelf';
+import { entryIdIn } from './storage/slot';
+import { tidyPhotos } from './storage/tidy-photos';
+import { createLister } from './view/lists';
+
+const REPORTS_IN_USE = 50;
+
+interface Parts {
+  ports: Ports;
+  sessions: Sessions;
+  link: Link;
+  onChange: () => void;
+}
+
+/** One signed-in person's reports on this device, and the syncing of them. */
+export async function openWorkspace({ ports, sessions, link, onChange }: Parts, opened: Session) {
+  const { email } = opened.user;
+  let session = opened;
+  let isClosed = false;
+  let uploadingId: string | null = null;
+  let idsInUse: string[] = [];
+
+  const shelf = await openShelf(ports, email);
+  let lastSyncedAt = (await readBookmark(shelf))?.syncedAt ?? null;
+  const entries = await openEntries(ports, shelf, onChange);
+  const transport = createTransport(ports, link.answered);
+  const background = createBackground(() => ports.onFault({ stage: 'save', code: 'storage_failed' }));
+  const list = createLister();
+
+  function setSession(change: Partial<Session>): boolean {
+    const next = { ...session, ...change };
+    if (JSON.stringify(next) === JSON.stringify(session)) return false;
+    session = next;
+    onChange();
+    return true;
+  }
+
+  async function setUser(user: User): Promise<void> {
+    // If this is not written, the next pull tells it again.
+    if (setSession({ user }))
+      await sessions.locked(() => sessions.amend(email, { user })).catch(() => undefined);
+  }
+
+  const onExpired = () => setSession({ expired: true });
+  const api = createAuthorizedApi({ ports, sessions, transport, email, onExpired });
+  const context: LaneContext = { ports, shelf, entries, transport, api, link, user: () => session.user };
+
+  const photos = createPhotoLane(context, (photoId) => {
+    uploadingId = photoId;
+    onChange();
+  });
+  const pull = createPullLane(context, {
+    onUser: setUser,
+    onCaughtUp: (at) => (lastSyncedAt = at),
+    idsInUse: () => idsInUse,
+  });
+  const scheduler = createScheduler(context, {
+    first: createWordsLane(context),
+    others: [photos, pull],
+    isAllowed: () => !isClosed && !session.expired,
+    onChange,
+  });
+
+  async function settled(): Promise<void> {
+    do {
+      await background.settled();
+      await scheduler.untilIdle();
+    } while (background.isBusy());
+  }
+
+  background.run(entries.flush().then(() => tidyPhotos(ports, shelf, entries)));
+
+  return {
+    context,
+    background,
+    session: () => session,
+    setSession,
+    setUser,
+    review: scheduler.review,
+    /** Keeps a report that a screen shows from being trimmed out of a manager's cache. */
+    markInUse(id: string): void {
+      idsInUse = [id, ...idsInUse.filter((other) => other !== id)].slice(0, REPORTS_IN_USE);
+    },
+    view: () => ({
+      session,
+      ...list(entries.all(), session.user, { nowMs: ports.clock.now(), pause: link.pause(), uploadingId }),
+      damagedCount: entries.damagedIds.size,
+      syncing: scheduler.isRunning(),
+      storageFailing: entries.isFailing() || pull.isFailing(),
+      lastSyncedAt,
+    }),
+    onAnnouncement(key: string): void {
+      const id = entryIdIn(shelf.nameInKey(key));
+      if (id !== null) background.run(entries.reload(id).then(scheduler.review));
+    },
+    async syncNow(): Promise<void> {
+      const cut = (entry: Entry) => cutWaitsShort(entry, ports.clock.now());
+      const waiting = entries.outbox().filter((entry) => cut(entry) !== entry);
+      await Promise.allSettled(waiting.map(({ id }) => entries.note(id, cut)));
+      pull.want();
+      scheduler.endRests();
+      link.wake();
+      scheduler.review();
+      await settled();
+    },
+    async close(): Promise<void> {
+      isClosed = true;
+      transport.close();
+      await settled();
+    },
+  };
+}
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
