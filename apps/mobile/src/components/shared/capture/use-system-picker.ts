@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { PickedPhoto } from '@/lib/photos/picked-photo';
+import { pickedWhileClosed, pickWithSystem } from '@/lib/photos/system-picker';
+import type { LibraryRequest } from './capture-types';
+
+export function useSystemPicker({ room, onPhoto, onProblem }: LibraryRequest) {
+  const take = (picking: Promise<PickedPhoto[]>) =>
+    void picking.then(
+      (photos) => photos.forEach((photo) => onPhoto(photo)),
+      () => onProblem('unavailable'),
+    );
+
+  const recover = useEffectEvent(() => take(pickedWhileClosed(room)));
+  useEffect(() => recover(), []);
+
+  return () => take(pickWithSystem(room));
+}

@@ -1,0 +1,18 @@
+import type { Position } from '@landslide/domain';
+import type { Focus } from './map-props';
+
+export const SITE_ZOOM = 15;
+export const MAX_ZOOM = 19;
+export const FLIGHT_MS = 600;
+export const FIT_PADDING_PT = 72;
+export const CLUSTER_ZOOM_STEP = 2;
+export const WORLD: Focus = { center: { lat: 18, lng: 100 }, zoom: 1 };
+
+export const lngLatOf = ({ lng, lat }: Position): [number, number] => [lng, lat];
+
+export const wrapLongitude = (lng: number) => lng - 360 * Math.round(lng / 360);
+
+/** A point on any copy of the world, to six decimals, which is a tenth of a metre. */
+export function positionOf([lng = 0, lat = 0]: readonly number[]): Position {
+  return { lat: Number(lat.toFixed(6)), lng: Number(wrapLongitude(lng).toFixed(6)) };
+}

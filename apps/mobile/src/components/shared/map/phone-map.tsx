@@ -1,0 +1,132 @@
+import { Camera, type CameraStop, type MapState, MapView, PointAnnotation } from '@rnmapbox/maps';
+import type { Feature } from 'geojson';
+import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '@/theme/use-palette';
+import { GRID_PART, ground, mapboxStyleOf, outlinePart } from './base-parts';
+import {
+  CLUSTER_ZOOM_STEP,
+  FIT_PADDING_PT,
+  FLIGHT_MS,
+  lngLatOf,
+  MAX_ZOOM,
+  positionOf,
+  SITE_ZOOM,
+  WORLD,
+} from './camera';
+import { MapCredit, OUTLINE_CREDIT } from './map-credit';
+import type { Focus, SiteMapProps } from './map-props';
+import { REPORTS_PART } from './mark-parts';
+import { PhonePart } from './phone-part';
+import { PinMark } from './pin-mark';
+import { tapTarget } from './report-features';
+import { layerIdOf } from './scene-part';
+import { useBaseStyle } from './use-base-style';
+import { useFocus } from './use-focus';
+import { useScene } from './use-scene';
+
+const FONT = 'DIN Pro Medium';
+const GLYPHS = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';
+const LOWEST_MARK = layerIdOf(GRID_PART, 0);
+
+const paddingOf = (pt: number) => ({ paddingTop: pt, paddingRight: pt, paddingBottom: pt, paddingLeft: pt });
+
+function stopOf(focus: Focus): CameraStop {
+  if ('center' in focus) {
+    return {
+      centerCoordinate: lngLatOf(focus.center),
+      zoomLevel: focus.zoom ?? SITE_ZOOM,
+      padding: paddingOf(0),
+    };
+  }
+  const { west, south, east, north } = focus.bounds;
+  return { bounds: { sw: [west, south], ne: [east, north] }, padding: paddingOf(FIT_PADDING_PT) };
+}
+
+export function PhoneMap(props: SiteMapProps) {
+  const { pin, pinUrgency, onPinMove, onReportPress, still, covered = { top: 0, bottom: 0 } } = props;
+  const palette = usePalette();
+  const camera = useRef<Camera>(null);
+  const zoom = useRef(0);
+  const { isOutline, ...styleEvents } = useBaseStyle();
+  const { overlays, marks, viewChanged } = useScene(props, FONT);
+  const base = useMemo(() => (isOutline ? [outlinePart(palette)] : []), [isOutline, palette]);
+
+  const move = useCallback((focus: Focus) => {
+    camera.current?.setCamera({ ...stopOf(focus), animationDuration: FLIGHT_MS });
+  }, []);
+  useFocus(props.focus, move);
+
+  const pinsTapped = useCallback(
+    ({ features }: { features: Feature[] }) => {
+      const target = tapTarget(features);
+      if (target && 'reportId' in target) onReportPress?.(target.reportId);
+      else if (target) move({ center: positionOf(target.group), zoom: zoom.current + CLUSTER_ZOOM_STEP });
+    },
+    [onReportPress, move],
+  );
+
+  function settled({ properties }: MapState) {
+    const [west = 0, south = 0] = properties.bounds.sw;
+    const [east = 0, north = 0] = properties.bounds.ne;
+    zoom.current = properties.zoom;
+    viewChanged({ west, south, east: east < west ? east + 360 : east, north });
+  }
+
+  const placePin = ({ geometry }: Feature<GeoJSON.Point>) => onPinMove?.(positionOf(geometry.coordinates));
+
+  return (
+    <>
+      <MapView
+        key={String(isOutline)}
+        {...(isOutline
+          ? {
+              styleJSON: JSON.stringify({
+                version: 8,
+                glyphs: GLYPHS,
+                sources: {},
+                layers: [ground(palette)],
+              }),
+            }
+          : { styleURL: `mapbox://styles/mapbox/${mapboxStyleOf(palette)}` })}
+        {...styleEvents}
+        style={StyleSheet.absoluteFill}
+        projection="mercator"
+        // A surface view ignores rounded corners and sheets, and a form must not scroll under a dragged map.
+        surfaceView={false}
+        requestDisallowInterceptTouchEvent={!still}
+        scrollEnabled={!still}
+        zoomEnabled={!still}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarPosition={{ left: 8, top: covered.top + 8 }}
+        logoPosition={{ left: 8, bottom: covered.bottom + 8 }}
+        attributionPosition={{ left: 96, bottom: covered.bottom + 8 }}
+        onPress={placePin}
+        onMapIdle={settled}
+      >
+        <Camera ref={camera} defaultSettings={stopOf(props.focus ?? WORLD)} maxZoomLevel={MAX_ZOOM} />
+        {marks.map((part) => (
+          <PhonePart key={part.id} part={part} onPress={part.id === REPORTS_PART ? pinsTapped : undefined} />
+        ))}
+        {[...base, ...overlays].map((part) => (
+          <PhonePart key={part.id} part={part} below={LOWEST_MARK} />
+        ))}
+        {pin && (
+          <PointAnnotation
+            // Android keeps a bitmap of the mark, which a new colour would not reach.
+            key={pinUrgency}
+            id="pin"
+            coordinate={lngLatOf(pin)}
+            anchor={{ x: 0.5, y: 1 }}
+            draggable={Boolean(onPinMove)}
+            onDragEnd={placePin}
+          >
+            <PinMark urgency={pinUrgency} />
+          </PointAnnotation>
+        )}
+      </MapView>
+      {isOutline && <MapCredit credits={[OUTLINE_CREDIT]} bottom={covered.bottom} />}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMemo, useState } from 'react';
+import { usePalette } from '@/theme/use-palette';
+import { gridParts, overlayPart } from './base-parts';
+import { graticule } from './graticule';
+import type { Bounds, SiteMapProps } from './map-props';
+import { myLocationPart, reportParts } from './mark-parts';
+import { reportFeatures } from './report-features';
+
+/** What is drawn over the base map, from the bottom up. Unchanged parts keep their identity. */
+export function useScene({ reports, layers, myLocation, onViewChange }: SiteMapProps, font: string) {
+  const palette = usePalette();
+  const [view, setView] = useState<Bounds | null>(null);
+
+  const overlays = useMemo(
+    () => layers?.map((layer) => overlayPart(layer, palette)) ?? [],
+    [layers, palette],
+  );
+  const grid = useMemo(() => gridParts(graticule(view), palette, font), [view, palette, font]);
+  const me = useMemo(() => (myLocation ? [myLocationPart(myLocation, palette)] : []), [myLocation, palette]);
+  const pins = useMemo(
+    () => (reports ? reportParts(reportFeatures(reports), palette, font) : []),
+    [reports, palette, font],
+  );
+  const marks = useMemo(() => [...grid, ...me, ...pins], [grid, me, pins]);
+
+  const viewChanged = (bounds: Bounds) => {
+    // A map in a hidden tab has no size.
+    if (bounds.north <= bounds.south || JSON.stringify(bounds) === JSON.stringify(view)) return;
+    setView(bounds);
+    onViewChange?.(bounds);
+  };
+  return { overlays, marks, viewChanged };
+}

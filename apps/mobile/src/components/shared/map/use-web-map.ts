@@ -1,0 +1,76 @@
+import type { Map as WebMap, MapMouseEvent } from 'maplibre-gl';
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { usePalette } from '@/theme/use-palette';
+import { overlayPartId } from './base-parts';
+import { CLUSTER_ZOOM_STEP, FLIGHT_MS, positionOf } from './camera';
+import type { Bounds, SiteMapProps } from './map-props';
+import { REPORTS_PART } from './mark-parts';
+import { moveWebMap, openWebMap } from './open-web-map';
+import { tapTarget } from './report-features';
+import { layerIdOf } from './scene-part';
+
+const PINS_LAYER = layerIdOf(REPORTS_PART, 0);
+const FINGER_RADIUS_PX = 16;
+
+function targetAt(map: WebMap, { x, y }: MapMouseEvent['point']) {
+  if (!map.getLayer(PINS_LAYER)) return null;
+  const within = (reach: number) =>
+    map.queryRenderedFeatures(
+      [
+        [x - reach, y - reach],
+        [x + reach, y + reach],
+      ],
+      { layers: [PINS_LAYER] },
+    );
+  return tapTarget(within(1)) ?? tapTarget(within(FINGER_RADIUS_PX));
+}
+
+/** Opens a map in the container and passes its events on. Gives it once it can be drawn on. */
+export function useWebMap(
+  container: RefObject<HTMLElement | null>,
+  props: SiteMapProps,
+  viewChanged: (bounds: Bounds) => void,
+) {
+  const palette = usePalette();
+  const [state, setState] = useState<WebMap | 'opening' | 'failed'>('opening');
+
+  const open = useEffectEvent(() => container.current && openWebMap(container.current, props, palette));
+  const moved = useEffectEvent((map: WebMap) => {
+    const [[west, south], [east, north]] = map.getBounds().toArray();
+    viewChanged({ west, south, east, north });
+  });
+  const tapped = useEffectEvent(({ target: map, point, lngLat, originalEvent }: MapMouseEvent) => {
+    // A click on the pin itself would otherwise move it to its own head.
+    if (originalEvent.target !== map.getCanvas()) return;
+    const target = targetAt(map, point);
+    if (!target) props.onPinMove?.(positionOf(lngLat.toArray()));
+    else if ('reportId' in target) props.onReportPress?.(target.reportId);
+    else
+      moveWebMap(
+        map,
+        { center: positionOf(target.group), zoom: map.getZoom() + CLUSTER_ZOOM_STEP },
+        FLIGHT_MS,
+      );
+  });
+  const failed = useEffectEvent((event: object) => {
+    const layer = props.layers?.find((one) => 'sourceId' in event && event.sourceId === overlayPartId(one));
+    if (layer) props.onLayerError?.(layer.id);
+  });
+
+  useEffect(() => {
+    const map = open();
+    if (!map) return queueMicrotask(() => setState('failed'));
+    map.on('moveend', () => moved(map));
+    map.on('click', (event) => tapped(event));
+    map.on('error', (event) => failed(event));
+    map.on('mouseenter', PINS_LAYER, () => (map.getCanvas().style.cursor = 'pointer'));
+    map.on('mouseleave', PINS_LAYER, () => (map.getCanvas().style.cursor = ''));
+    map.on('style.load', () => {
+      setState(map);
+      moved(map);
+    });
+    return () => map.remove();
+  }, []);
+
+  return state;
+}

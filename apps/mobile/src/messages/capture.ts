@@ -1,0 +1,38 @@
+import { defineMessages } from './define-messages';
+
+export const captureMessages = defineMessages({
+  en: {
+    camera: 'Camera',
+    takePhoto: 'Take photo',
+    closeCamera: 'Close camera',
+    room: (count: number) => (count === 1 ? 'Room for 1 more photo' : `Room for ${count} more photos`),
+    taken: (count: number) => `${count} taken`,
+    shotFailed: 'That photo was not taken. Try again.',
+    libraryTitle: 'Choose photos',
+    photoFrom: (time: string) => `Photo from ${time}`,
+    undatedPhoto: 'Photo with no date',
+    add: (count: number) => (count === 1 ? 'Add 1 photo' : `Add ${count} photos`),
+    limited: 'The app sees only the photos that you have shared with it.',
+    shareMore: 'Share more photos',
+    noPhotos: 'No photos to show',
+    noPhotosHint: 'Close this and take one with the camera.',
+    photoUnavailable: (label: string) => `${label} (not available now)`,
+  },
+  vi: {
+    camera: 'Máy ảnh',
+    takePhoto: 'Chụp ảnh',
+    closeCamera: 'Đóng máy ảnh',
+    room: (count) => `Còn thêm được ${count} ảnh`,
+    taken: (count) => `Đã chụp ${count}`,
+    shotFailed: 'Chưa chụp được ảnh. Hãy thử lại.',
+    libraryTitle: 'Chọn ảnh',
+    photoFrom: (time) => `Ảnh chụp lúc ${time}`,
+    undatedPhoto: 'Ảnh không rõ ngày chụp',
+    add: (count) => `Thêm ${count} ảnh`,
+    limited: 'Ứng dụng chỉ thấy những ảnh bạn đã cho phép.',
+    shareMore: 'Cho phép thêm ảnh',
+    noPhotos: 'Không có ảnh nào',
+    noPhotosHint: 'Hãy đóng lại và chụp bằng máy ảnh.',
+    photoUnavailable: (label) => `${label} (hiện chưa xem được)`,
+  },
+});
