@@ -49,3 +49,7 @@ for (const { file, px, drawing } of PICTURES) {
     .toFile(join(import.meta.dirname, file));
 }
 await writeFile(join(import.meta.dirname, '../public/icon.svg'), rounded);
+
+// The app's configuration is read by plain Node, which cannot import the theme.
+const grounds = { icon: green, lightSplash: page, darkSplash: PALETTES.dark.page };
+await writeFile(join(import.meta.dirname, 'grounds.json'), `${JSON.stringify(grounds, null, 2)}\n`);

@@ -29,6 +29,7 @@ function readBuildSettings(env) {
   const mapboxToken = read('MAPBOX_TOKEN');
   const emergencyNumber = read('EMERGENCY_NUMBER') ?? '112';
   const photoPicker = read('PHOTO_PICKER') ?? 'grid';
+  const appId = read('APP_ID') ?? 'org.example.landslide';
 
   const problems = [
     !forBrowser &&
@@ -40,11 +41,12 @@ function readBuildSettings(env) {
       !mapboxToken.startsWith('pk.') &&
       'MAPBOX_TOKEN must be a public token (pk.), since anyone can read it from the app.',
     !/^\+?\d{2,15}$/.test(emergencyNumber) && 'EMERGENCY_NUMBER must be digits, such as 112.',
+    !/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i.test(appId) && 'APP_ID must be like org.example.landslide.',
     !PHOTO_PICKERS.includes(photoPicker) && 'PHOTO_PICKER must be grid or system.',
   ].filter(Boolean);
   if (problems.length > 0) throw new Error(problems.join(' '));
 
-  const shared = { forBrowser, mapboxToken, emergencyNumber };
+  const shared = { forBrowser, appId, mapboxToken, emergencyNumber };
   return forBrowser
     ? { ...shared, apiUrl: undefined, photoPicker: 'system', firebaseFiles: null }
     : { ...shared, apiUrl, photoPicker, firebaseFiles: findFirebaseFiles(env) };

@@ -4,16 +4,12 @@ import { settings } from './settings';
 // Imported on demand: a build without Firebase's files has no native module, and the import would throw.
 const loadCrashlytics = () => import('@react-native-firebase/crashlytics');
 
-const reported = new Set<string>();
-
-/** Crashlytics keeps only a session's last eight errors, so each kind is sent once and hides no other. */
 export function reportFault({ stage, code }: Fault): void {
   const name = `sync.${stage}.${code}`;
-  if (!settings.crashReports || reported.has(name)) return;
-  reported.add(name);
+  if (!settings.crashReports) return;
   loadCrashlytics()
     .then(({ getCrashlytics, recordError }) => recordError(getCrashlytics(), new Error(name), name))
-    .catch(() => reported.delete(name));
+    .catch(() => undefined);
 }
 
 /** An error's message may quote a report, so only its kind and its stack frames are kept. */

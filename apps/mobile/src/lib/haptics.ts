@@ -1,11 +1,21 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
-/** A phone with no motor, or with it switched off, is no reason for a press to fail. */
-const quietly = (feedback: () => Promise<void>) => () => void feedback().catch(() => undefined);
+/** Android's own feedback needs no vibration permission. Where a phone has none, the press still works. */
+const feedback = (android: Haptics.AndroidHaptics, ios: () => Promise<void>) => () =>
+  void (Platform.OS === 'android' ? Haptics.performAndroidHapticsAsync(android) : ios()).catch(
+    () => undefined,
+  );
 
 export const haptics = {
-  tap: quietly(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
-  select: quietly(() => Haptics.selectionAsync()),
-  success: quietly(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
-  warning: quietly(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)),
+  tap: feedback(Haptics.AndroidHaptics.Virtual_Key, () =>
+    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  ),
+  select: feedback(Haptics.AndroidHaptics.Clock_Tick, () => Haptics.selectionAsync()),
+  success: feedback(Haptics.AndroidHaptics.Confirm, () =>
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  ),
+  warning: feedback(Haptics.AndroidHaptics.Reject, () =>
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  ),
 };

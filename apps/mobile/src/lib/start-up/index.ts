@@ -20,4 +20,4 @@ onForegroundChange((inForeground) => {
   if (inForeground) void wake();
 });
 network.subscribe(() => void wake());
-void wake();
+void client.open();

@@ -1,7 +1,9 @@
+import { readReply } from '@landslide/sync';
 import { fetch } from 'expo/fetch';
+import { z } from 'zod';
 import { client } from '../client';
 import { handOver } from './hand-over';
-import { addressOf, refusal, type Route, TRANSFER_TIMEOUT_MS, unreachable } from './route';
+import { addressOf, type Route, TRANSFER_TIMEOUT_MS, unreachable } from './route';
 
 /** Fetches a signed-in route and hands the file over once it is whole. Rejects with an `ApiError`. */
 export async function download(request: Route & { fileName: string; mimeType: string }): Promise<void> {
@@ -9,7 +11,10 @@ export async function download(request: Route & { fileName: string; mimeType: st
     headers: { Authorization: await client.authorization() },
     signal: AbortSignal.timeout(TRANSFER_TIMEOUT_MS),
   }).catch(unreachable);
-  if (!response.ok) throw refusal(response.status, await response.text().catch(unreachable));
+  if (!response.ok) {
+    const text = await response.text().catch(unreachable);
+    return readReply({ status: response.status, retryAfter: null, text }, z.never(), Date.now());
+  }
   const bytes = new Uint8Array(await response.arrayBuffer().catch(unreachable));
   await handOver(bytes, request.fileName, request.mimeType);
 }

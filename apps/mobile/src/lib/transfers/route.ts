@@ -1,4 +1,3 @@
-import { errorBodySchema } from '@landslide/domain';
 import { ApiError } from '@landslide/sync';
 import { settings } from '../settings';
 
@@ -15,22 +14,6 @@ export function addressOf({ path, query }: Route): string {
   return settings.serverUrl + path + (search && `?${search}`);
 }
 
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 export function unreachable(): never {
   throw new ApiError({ kind: 'unreachable' });
-}
-
-export function refusal(status: number, text: string): ApiError {
-  const body = errorBodySchema.safeParse(parseJson(text)).data;
-  if (!body) return new ApiError({ kind: 'unreachable' });
-  if (status === 401) return new ApiError({ kind: 'sign_in_required' });
-  if (status >= 500 || status === 429) return new ApiError({ kind: 'later', retryAfterMs: null, body });
-  return new ApiError({ kind: 'refused', status, body });
 }

@@ -1,7 +1,8 @@
+import { readReply } from '@landslide/sync';
 import type { z } from 'zod';
 import { client } from '../client';
 import type { PickedFile } from './pick-file';
-import { addressOf, parseJson, refusal, type Route, unreachable } from './route';
+import { addressOf, type Route, unreachable } from './route';
 import { sendFile } from './send-file';
 
 export interface Upload<Reply> extends Route {
@@ -21,7 +22,5 @@ export async function upload<Reply>(request: Upload<Reply>): Promise<Reply> {
     fileUri: request.file.uri,
     onProgress: (fraction) => request.onProgress?.(fraction),
   }).catch(unreachable);
-  if (status >= 300) throw refusal(status, body);
-  const reply = request.reply.safeParse(parseJson(body));
-  return reply.success ? reply.data : unreachable();
+  return readReply({ status, retryAfter: null, text: body }, request.reply, Date.now());
 }

@@ -1,0 +1,37 @@
+import type { Position } from '@landslide/domain';
+import { wrapLongitude } from '@/components/shared/map/camera';
+import type { Bounds } from '@/components/shared/map/map-props';
+
+const MARGIN_DEGREES = 0.005;
+const FETCH_MARGIN = 0.25;
+
+export function contains({ west, south, east, north }: Bounds, { lat, lng }: Position): boolean {
+  const eastOfEdge = (((lng - west) % 360) + 360) % 360;
+  return lat >= south && lat <= north && eastOfEdge <= east - west;
+}
+
+/** With a margin, so that a single report is not shown at the closest zoom. */
+export function boundsAround(positions: readonly Position[]): Bounds {
+  const lats = positions.map(({ lat }) => lat).sort((a, b) => a - b);
+  const lngs = positions.map(({ lng }) => lng).sort((a, b) => a - b);
+  return {
+    west: (lngs[0] ?? 0) - MARGIN_DEGREES,
+    south: Math.max((lats[0] ?? 0) - MARGIN_DEGREES, -90),
+    east: (lngs.at(-1) ?? 0) + MARGIN_DEGREES,
+    north: Math.min((lats.at(-1) ?? 0) + MARGIN_DEGREES, 90),
+  };
+}
+
+/** The `bbox` to ask the server for: a little more than the view, so that a small pan finds pins waiting. */
+export function bboxAround({ west, south, east, north }: Bounds): string {
+  const [across, up] = [(east - west) * FETCH_MARGIN, (north - south) * FETCH_MARGIN];
+  const allAround = east - west + 2 * across >= 360;
+  return [
+    allAround ? -180 : wrapLongitude(west - across),
+    Math.max(south - up, -90),
+    allAround ? 180 : wrapLongitude(east + across),
+    Math.min(north + up, 90),
+  ]
+    .map((degrees) => degrees.toFixed(5))
+    .join();
+}

@@ -1,0 +1,70 @@
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Layers from 'lucide-react-native/icons/layers';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { useMessages } from '@/hooks/use-messages';
+import { mapMessages } from '@/messages/map';
+import { RADII, SHADOWS } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
+import { PanelHeading, panelList, type PanelProps } from './panel-content';
+
+interface MapSheetProps extends PanelProps {
+  /** At rest the sheet shows just its heading, whose height depends on the language and the text size. */
+  restHeight: number;
+  onRestHeight: (height: number) => void;
+}
+
+const HANDLE_PT = 20;
+
+export function MapSheet({ restHeight, onRestHeight, ...panel }: MapSheetProps) {
+  const t = useMessages(mapMessages);
+  const palette = usePalette();
+  const sheet = useRef<BottomSheet>(null);
+  const [raised, setRaised] = useState(false);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      snapPoints={[restHeight, '50%', '88%']}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      // By default the sheet is one slider to a screen reader, which hides all that is in it.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={Handle}
+      backgroundComponent={null}
+      style={{
+        backgroundColor: palette.page,
+        borderTopLeftRadius: RADII.sheet,
+        borderTopRightRadius: RADII.sheet,
+        boxShadow: SHADOWS[palette.scheme].hero,
+      }}
+      onChange={(index) => setRaised(index > 0)}
+    >
+      <View onLayout={({ nativeEvent }) => onRestHeight(HANDLE_PT + Math.round(nativeEvent.layout.height))}>
+        <PanelHeading
+          visible={panel.visible}
+          action={
+            <IconButton
+              icon={raised ? ChevronDown : Layers}
+              label={raised ? t.collapse : t.expand}
+              onPress={() => sheet.current?.snapToIndex(raised ? 0 : 1)}
+            />
+          }
+        />
+      </View>
+      <BottomSheetFlatList {...panelList(panel)} />
+    </BottomSheet>
+  );
+}
+
+function Handle() {
+  return (
+    <View className="items-center justify-center" style={{ height: HANDLE_PT }}>
+      <View className="h-1 w-10 rounded-full bg-edge" />
+    </View>
+  );
+}

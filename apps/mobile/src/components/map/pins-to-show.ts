@@ -1,0 +1,34 @@
+import { type Pin, type Pins, urgencyRank } from '@landslide/domain';
+import type { ReportView } from '@landslide/sync';
+import type { Bounds } from '@/components/shared/map/map-props';
+import { contains } from './bounds';
+
+type HeldReport = Pin & Pick<ReportView, 'deleted' | 'receivedAt'>;
+
+/** The server's pins with this device's reports laid over them, which may be newer or not yet sent. */
+export function pinsToShow(fromServer: Pins | undefined, held: readonly HeldReport[]): Pins {
+  const { pins = [], cells = [] } = fromServer ?? {};
+  const byId = new Map(pins.map((pin) => [pin.id, pin]));
+  for (const { id, lat, lng, type, urgency, deleted, receivedAt } of held) {
+    // Cells already count whatever the server has received.
+    const isInACell = cells.length > 0 && receivedAt !== null && !byId.has(id);
+    if (deleted) byId.delete(id);
+    else if (!isInACell) byId.set(id, { id, lat, lng, type, urgency });
+  }
+  return { pins: [...byId.values()], cells };
+}
+
+export interface InView {
+  /** Most urgent first. */
+  pins: Pin[];
+  /** Reports that are known only as counts. */
+  grouped: number;
+}
+
+export function inView({ pins, cells }: Pins, view: Bounds | null): InView {
+  const isVisible = (position: { lat: number; lng: number }) => !view || contains(view, position);
+  return {
+    pins: pins.filter(isVisible).sort((a, b) => urgencyRank(b.urgency) - urgencyRank(a.urgency)),
+    grouped: cells.filter(isVisible).reduce((sum, { count }) => sum + count, 0),
+  };
+}

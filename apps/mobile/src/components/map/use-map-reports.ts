@@ -1,0 +1,34 @@
+import { pinsSchema } from '@landslide/domain';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import type { Bounds } from '@/components/shared/map/map-props';
+import { useOffline } from '@/hooks/use-offline';
+import { useSnapshot } from '@/hooks/use-snapshot';
+import { client } from '@/lib/client';
+import { bboxAround } from './bounds';
+import { pinsToShow } from './pins-to-show';
+
+const REFRESH_MS = 30_000;
+
+/** The reports around the view: all that the person may see when online, and the device's own otherwise. */
+export function useMapReports(view: Bounds | null) {
+  const held = useSnapshot(({ reports }) => reports);
+  const offline = useOffline();
+  const focused = useIsFocused();
+  const bbox = view ? bboxAround(view) : '';
+  const { data, isError } = useQuery({
+    queryKey: ['map-pins', bbox],
+    queryFn: () => client.call({ path: '/reports/pins', query: { bbox }, reply: pinsSchema }),
+    enabled: view !== null && focused && !offline,
+    placeholderData: keepPreviousData,
+    refetchInterval: REFRESH_MS,
+    gcTime: REFRESH_MS,
+    retry: false,
+  });
+
+  const deviceOnly = offline || isError;
+  const fromServer = deviceOnly ? undefined : data;
+  const reports = useMemo(() => pinsToShow(fromServer, held), [fromServer, held]);
+  return { reports, deviceOnly };
+}
