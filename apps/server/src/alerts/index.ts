@@ -1,0 +1,3 @@
+import type { Subject } from '../http/subject';
+
+export const alerts: Subject = () => undefined;

@@ -1,0 +1,32 @@
+import type { Migration } from '../db/columns';
+
+export const authMigration: Migration = [
+  `create table users (
+    id uuid primary key,
+    email text not null unique,
+    display_name text not null,
+    organisation text,
+    role text not null,
+    is_admin boolean not null,
+    created_at timestamptz not null
+  )`,
+  `create table sessions (
+    id uuid primary key,
+    user_id uuid not null references users on delete cascade,
+    generation integer not null,
+    refreshed_at timestamptz not null
+  )`,
+  `create index on sessions (user_id)`,
+  `create table sign_in_codes (
+    id uuid primary key,
+    email text not null,
+    code_hash text not null,
+    client_address text not null,
+    asked_at timestamptz not null,
+    wrong_tries integer not null default 0,
+    is_used boolean not null default false
+  )`,
+  `create index on sign_in_codes (email)`,
+  `create index on sign_in_codes (client_address, asked_at)`,
+  `create table secrets (name text primary key, value text not null)`,
+];

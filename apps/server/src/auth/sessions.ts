@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { Tokens, User } from '@landslide/domain';
+import { instant } from '../clock';
+import type { Context } from '../context';
+import { prepared } from '../db/prepared';
+import { loadSecret } from './secrets';
+import type { UserRow } from './tables';
+import { LIFETIME_MS, TokenSigner } from './tokens';
+import { toUser } from './users';
+
+export interface Session {
+  sessionId: string;
+  user: User;
+}
+
+const userOfSession = prepared<UserRow>(
+  `select users.id, email, display_name, organisation, role, is_admin, created_at
+   from sessions join users on users.id = user_id where sessions.id = $1`,
+);
+
+export async function openSessions({ db, clock }: Context) {
+  const signer = await TokenSigner.create(await loadSecret(db, 'tokens'), clock);
+
+  return {
+    async begin(userId: string): Promise<Tokens> {
+      const session = { id: randomUUID(), user_id: userId, generation: 0, refreshed_at: instant(clock) };
+      await db.insertInto('sessions').values(session).execute();
+      return signer.issue(session.id, session.generation);
+    },
+
+    async find(accessToken: string): Promise<Session | null> {
+      const claims = await signer.readAccess(accessToken);
+      if (!claims) return null;
+      const [row] = await userOfSession(db, [claims.sessionId]);
+      return row ? { sessionId: claims.sessionId, user: toUser(row) } : null;
+    },
+
+    /** A token works until its successor is used, so a lost reply signs nobody out. */
+    async refresh(refreshToken: string): Promise<Tokens | null> {
+      const claims = await signer.readRefresh(refreshToken);
+      if (!claims) return null;
+      const { sessionId, generation } = claims;
+      const { numUpdatedRows } = await db
+        .updateTable('sessions')
+        .set({ generation, refreshed_at: instant(clock) })
+        .where('id', '=', sessionId)
+        .where('generation', '<=', generation)
+        .executeTakeFirstOrThrow();
+      return numUpdatedRows > 0 ? signer.issue(sessionId, generation + 1) : null;
+    },
+
+    /** Takes either of a session's tokens. */
+    async end(token: string): Promise<void> {
+      const claims = (await signer.readAccess(token)) ?? (await signer.readRefresh(token));
+      if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sessionId).execute();
+    },
+
+    async sweep(): Promise<void> {
+      await db
+        .deleteFrom('sessions')
+        .where('refreshed_at', '<', instant(clock, -LIFETIME_MS.refresh))
+        .execute();
+    },
+  };
+}
+
+export type Sessions = Awaited<ReturnType<typeof openSessions>>;

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { alertsMigration } from '../alerts/migration';
+import { areasMigration } from '../areas/migration';
+import { assessmentsMigration } from '../assessments/migration';
+import { authMigration } from '../auth/migration';
+import { directoryMigration } from '../directory/migration';
+import { feedsMigration } from '../feeds/migration';
+import { jobsMigration } from '../jobs/migration';
+import { photosMigration } from '../photos/migration';
+import { rainMigration } from '../rain/migration';
+import { reportsMigration } from '../reports/migration';
+import { searchMigration } from '../search/migration';
+import { StartupError } from '../startup-error';
+import type { Migration } from './columns';
+import { takeLock } from './lock';
+import type { Db } from './schema';
+
+/** In order. A released migration never changes: add another at the end. */
+const MIGRATIONS: Record<string, Migration> = {
+  auth: authMigration,
+  reports: reportsMigration,
+  photos: photosMigration,
+  jobs: jobsMigration,
+  directory: directoryMigration,
+  areas: areasMigration,
+  rain: rainMigration,
+  assessments: assessmentsMigration,
+  search: searchMigration,
+  feeds: feedsMigration,
+  alerts: alertsMigration,
+};
+
+/** All or nothing, and under a lock, so that servers may start together. */
+export async function migrate(db: Db): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await takeLock(trx, 'migrations');
+    await sql`create table if not exists migrations (name text primary key)`.execute(trx);
+    const applied = (await trx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+    if (applied.some((name) => !Object.hasOwn(MIGRATIONS, name)))
+      throw new StartupError('The database was written by a newer release. Upgrade this server.');
+
+    for (const [name, statements] of Object.entries(MIGRATIONS)) {
+      if (applied.includes(name)) continue;
+      for (const statement of statements) await sql.raw(statement).execute(trx);
+      await trx.insertInto('migrations').values({ name }).execute();
+    }
+  });
+}

@@ -1,0 +1,28 @@
+import type { Config } from '../config';
+import { blaming } from '../startup-error';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import type { Db } from './schema';
+
+type DatabaseConfig = Pick<Config, 'databaseUrl' | 'databaseConnections' | 'dataDir'>;
+
+async function connect(config: DatabaseConfig): Promise<Db> {
+  if (config.databaseUrl) return openPostgres(config.databaseUrl, config.databaseConnections);
+  // Loaded only when used, which spares a server on PostgreSQL its memory.
+  const { openDurable } = await import('./durable');
+  return openDurable(config.dataDir);
+}
+
+/** The configured database, migrated. `destroy()` closes it. */
+export function openDatabase(config: DatabaseConfig): Promise<Db> {
+  return blaming(config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', async () => {
+    const db = await connect(config);
+    try {
+      await migrate(db);
+      return db;
+    } catch (error) {
+      await db.destroy();
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,3 @@
+import type { Migration } from '../db/columns';
+
+export const directoryMigration: Migration = [];

@@ -1,0 +1,55 @@
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import { answerError } from './errors';
+import { notFound, refusalOf } from './refusal';
+import { addRequestLog } from './request-log';
+import { addSecurityHeaders } from './security-headers';
+import type { App } from './subject';
+
+/** Room for the largest report with every character escaped, and a long history beside it. */
+export const JSON_BODY_MAX_BYTES = 256 * 1024;
+const REQUEST_MAX_MS = 5 * 60_000;
+const PATH_PART_MAX_CHARS = 800;
+
+/** Fastify with this API's conventions, and no routes yet. */
+export function createServer({ config, log }: Context): App {
+  const loggerInstance: FastifyBaseLogger = log;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: JSON_BODY_MAX_BYTES,
+    requestTimeout: REQUEST_MAX_MS,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    routerOptions: { maxParamLength: PATH_PART_MAX_CHARS },
+    frameworkErrors: answerError,
+    // Starting up may wait for another process's lock, or restamp every report.
+    pluginTimeout: 0,
+    // A request that reaches a draining server is served, and its connection then closed.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
+    const parsed = schema.safeParse(input);
+    return parsed.success ? { value: parsed.data } : { error: refusalOf(parsed.error, httpPart) };
+  });
+  // Reply schemas type the handlers and describe the API. Checking each reply again would only cost time.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound('route');
+  });
+
+  // Many clients name JSON on every request, also on one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
+    if (text === '') done(null, undefined);
+    else void parseJson(request, text, done);
+  });
+
+  addSecurityHeaders(app, config);
+  addRequestLog(app);
+  return app;
+}

@@ -1,0 +1,93 @@
+import { setMaxListeners } from 'node:events';
+import type { Logger } from 'pino';
+import { LEASE_MS, type Lease } from './lease';
+import { Repeater } from './repeater';
+
+export interface Job {
+  name: string;
+  /** The pause between the end of one run and the start of the next. */
+  everyMs: number;
+  /** For work on a process's own memory. Other jobs run only in the process that holds the lease. */
+  inEveryProcess?: boolean;
+  /** Does all that is due. `signal` aborts at shutdown, and when the lease is lost. */
+  run(signal: AbortSignal): Promise<void>;
+}
+
+/** A set of jobs that start and stop together. */
+interface Shift {
+  repeaters: Map<string, Repeater>;
+  end(): Promise<void>;
+}
+
+/** Background work. Jobs keep their progress in the database, so any process can take over. */
+export class Jobs {
+  private readonly jobs = new Map<string, Job>();
+  private local: Shift | undefined;
+  private shared: Shift | undefined;
+
+  constructor(private readonly log: Logger) {}
+
+  add(job: Job): void {
+    this.jobs.set(job.name, job);
+  }
+
+  /** Asks for a run soon. If another process has the job, its next turn does the work. */
+  wake(name: string): void {
+    (this.local?.repeaters.get(name) ?? this.shared?.repeaters.get(name))?.wake();
+  }
+
+  /** One run by hand, whose failure is thrown. */
+  async run(name: string): Promise<void> {
+    const job = this.jobs.get(name);
+    if (!job) throw new Error(`No job is named ${name}.`);
+    await job.run(new AbortController().signal);
+  }
+
+  /** Returns the function that stops every job and waits for the runs in progress. */
+  start(lease: Lease): () => Promise<void> {
+    const renewal = { name: 'lease', everyMs: LEASE_MS / 4, run: () => this.renew(lease) };
+    this.local = this.begin([renewal, ...[...this.jobs.values()].filter((job) => job.inEveryProcess)]);
+    return async () => {
+      await this.local?.end();
+      await this.standDown();
+      await lease.release();
+    };
+  }
+
+  private async renew(lease: Lease): Promise<void> {
+    let isHeld = false;
+    try {
+      isHeld = await lease.claim();
+    } finally {
+      if (isHeld) this.shared ??= this.begin([...this.jobs.values()].filter((job) => !job.inEveryProcess));
+      else await this.standDown();
+    }
+  }
+
+  private async standDown(): Promise<void> {
+    await this.shared?.end();
+    this.shared = undefined;
+  }
+
+  private begin(jobs: Job[]): Shift {
+    const stop = new AbortController();
+    setMaxListeners(0, stop.signal);
+    const attempt = (job: Job) => async () => {
+      try {
+        await job.run(stop.signal);
+      } catch (err) {
+        if (!stop.signal.aborted) this.log.error({ err, job: job.name }, 'A background job failed');
+      }
+    };
+    const repeaters = new Map(
+      jobs.map((job) => [job.name, new Repeater(attempt(job), job.everyMs, stop.signal)]),
+    );
+    return {
+      repeaters,
+      async end() {
+        stop.abort();
+        await Promise.all([...repeaters.values()].map(({ finished }) => finished));
+      },
+    };
+  }
+}

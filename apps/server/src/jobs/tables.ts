@@ -1,0 +1,3 @@
+export interface JobsTables {
+  leases: { name: string; holder: string; expires_at: string };
+}

@@ -1,0 +1,55 @@
+import type { AddressInfo } from 'node:net';
+import { buildApp } from './app';
+import { createContext, type Context, type Surroundings } from './context';
+import type { App } from './http/subject';
+import type { Lease } from './jobs/lease';
+import { blaming } from './startup-error';
+
+export interface Listening {
+  /** `http://HOST:PORT`, with the port that was really taken. */
+  url: string;
+  context: Context;
+  /** Takes no more connections, and waits for the requests and jobs in progress. */
+  close(): Promise<void>;
+}
+
+/** As long as a phone waits for an answer. */
+const DRAIN_MS = 15_000;
+const IDLE_CHECK_MS = 100;
+
+async function drain(app: App): Promise<void> {
+  const { server } = app;
+  // Node closes only the connections that are idle now, and would keep the others alive after their reply.
+  const closingIdle = setInterval(() => {
+    server.closeIdleConnections();
+  }, IDLE_CHECK_MS);
+  const deadline = setTimeout(() => {
+    server.closeAllConnections();
+  }, DRAIN_MS);
+  await app.close();
+  clearInterval(closingIdle);
+  clearTimeout(deadline);
+}
+
+/** Serves the API and runs its jobs, in whatever surroundings it is given. */
+export async function listen(
+  surroundings: Omit<Surroundings, 'publicUrl'>,
+  lease: Lease,
+  prepare?: (app: App, context: Context) => void,
+): Promise<Listening> {
+  const { host, port, publicUrl } = surroundings.config;
+  let url = '';
+  const context = await createContext({ ...surroundings, publicUrl: () => publicUrl ?? url });
+  const app = await buildApp(context, (bare) => prepare?.(bare, context));
+
+  await blaming('HOST or PORT', () => app.listen({ host, port, listenTextResolver: () => 'Ready' }));
+  url = `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  const stopJobs = context.jobs.start(lease);
+  return {
+    url,
+    context,
+    async close() {
+      await Promise.all([drain(app), stopJobs()]);
+    },
+  };
+}

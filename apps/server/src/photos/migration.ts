@@ -1,0 +1,14 @@
+import type { Migration } from '../db/columns';
+
+export const photosMigration: Migration = [
+  `create table photo_pieces (
+    report_id uuid not null,
+    photo_id uuid not null,
+    start integer not null,
+    bytes bytea not null,
+    received_at timestamptz not null,
+    primary key (report_id, photo_id, start)
+  )`,
+  // A JPEG does not compress.
+  `alter table photo_pieces alter bytes set storage external`,
+];

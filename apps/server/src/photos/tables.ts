@@ -1,0 +1,4 @@
+export interface PhotosTables {
+  /** In the database, so that each piece may land on a different server process. */
+  photo_pieces: { report_id: string; photo_id: string; start: number; bytes: Buffer; received_at: string };
+}

@@ -1,0 +1,11 @@
+import { sql } from 'kysely';
+import { instant, type Clock } from '../clock';
+
+export const THIS_TRANSACTION = sql<number>`pg_current_xact_id()::text::bigint`;
+
+/** Spread into every update of `reports` that a phone or a feed should hear of. */
+export const changed = (clock: Clock) => ({
+  revision: sql<number>`reports.revision + 1`,
+  change_xid: THIS_TRANSACTION,
+  changed_at: instant(clock),
+});

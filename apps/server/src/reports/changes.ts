@@ -1,0 +1,107 @@
+import { instantSchema } from '@landslide/domain';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/schema';
+import { invalidFields } from '../http/refusal';
+import { BEGINNING, formatCursor, formatMark, parseCursor, type Cursor, type Mark } from './cursor';
+import type { ReportRow } from './tables';
+
+export interface ChangeQuery {
+  /** A cursor, an ISO time, or nothing for the beginning. */
+  since?: string | undefined;
+  limit: number;
+  ownerId?: string | undefined;
+}
+
+export interface ChangePage {
+  rows: ReportRow[];
+  cursor: string;
+  more: boolean;
+}
+
+const selectPresent = prepared<{ epoch: string; snapshot: string; newest: number | null }>(
+  'select epoch, pg_current_snapshot()::text as snapshot, (select max(change_xid) from reports) as newest from cursor_epoch',
+);
+
+async function readPresent(db: Db) {
+  const [row] = await selectPresent(db, []);
+  if (!row) throw new Error('The database has no cursor epoch.');
+  const [, nextXid, running = ''] = row.snapshot.split(':');
+  // The mark stops at the newest stored change: after a crash, PostgreSQL may hand out later ids again.
+  const below = (row.newest ?? 0) + 1;
+  const mark = {
+    below,
+    running: running
+      .split(',')
+      .filter(Boolean)
+      .map(Number)
+      .filter((xid) => xid < below),
+  };
+  return { epoch: row.epoch, mark, nextXid: Number(nextXid) };
+}
+type Present = Awaited<ReturnType<typeof readPresent>>;
+
+function startOf(
+  since: string | undefined,
+  { epoch, nextXid }: Present,
+): Omit<Cursor, 'epoch'> & { time?: string } {
+  if (!since) return { seen: BEGINNING };
+  const cursor = parseCursor(since);
+  if (cursor) {
+    const isOfThisHistory = cursor.epoch === epoch && (cursor.paging?.goal ?? cursor.seen).below <= nextXid;
+    return isOfThisHistory ? cursor : { seen: BEGINNING };
+  }
+  // An unescaped + in a query arrives as a space.
+  const time = instantSchema.safeParse(since.replace(' ', '+'));
+  if (!time.success)
+    throw invalidFields({ since: 'Give the last cursor, or a time such as 2026-09-08T07:30:00Z.' });
+  return { seen: BEGINNING, time: time.data };
+}
+
+const isIn = ({ below, running }: Mark) =>
+  sql<boolean>`(change_xid < ${below} and change_xid <> all(${running}))`;
+
+/**
+ * The reports that changed between two snapshots of the database, each in its latest state. A slow
+ * transaction is neither skipped nor waited for: the cursor names it, and its rows come once it commits.
+ */
+export async function readChanges(db: Db, { since, limit, ownerId }: ChangeQuery): Promise<ChangePage> {
+  const present = await readPresent(db);
+  const { epoch } = present;
+  const { seen, paging, time } = startOf(since, present);
+  const goal = paging?.goal ?? present.mark;
+
+  let query = db
+    .selectFrom('reports')
+    .selectAll()
+    .where('change_xid', '>=', Math.min(seen.below, ...seen.running))
+    .where(sql<boolean>`${isIn(goal)} and not ${isIn(seen)}`);
+  if (paging) query = query.where(sql<boolean>`(change_xid, id) > (${paging.xid}, ${paging.id})`);
+  if (time) query = query.where('changed_at', '>=', time);
+  if (ownerId) query = query.where('owner_id', '=', ownerId);
+  const found = await query
+    .orderBy('change_xid')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+
+  const rows = found.slice(0, limit);
+  const last = found.length > limit && rows.at(-1);
+  if (last)
+    return {
+      rows,
+      cursor: formatCursor({ epoch, seen, paging: { goal, xid: last.change_xid, id: last.id } }),
+      more: true,
+    };
+  return {
+    rows,
+    cursor: formatCursor({ epoch, seen: goal }),
+    more: formatMark(goal) !== formatMark(present.mark),
+  };
+}
+
+/** Where changes go on from. Take it before reading the reports that it goes with. */
+export async function currentCursor(db: Db): Promise<string> {
+  const { epoch, mark } = await readPresent(db);
+  return formatCursor({ epoch, seen: mark });
+}

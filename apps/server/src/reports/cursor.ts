@@ -1,0 +1,39 @@
+/** A set of committed transactions: all with an id under `below`, except those that were still `running`. */
+export interface Mark {
+  below: number;
+  running: number[];
+}
+
+export interface Cursor {
+  epoch: string;
+  /** The reader has every change that these transactions made. */
+  seen: Mark;
+  /** Between pages: the mark that the reader is working towards, and the last row that it got. */
+  paging?: { goal: Mark; xid: number; id: string };
+}
+
+export const BEGINNING: Mark = { below: 0, running: [] };
+
+const XID = String.raw`\d{1,15}`;
+const MARK = `${XID}(?:-${XID})*`;
+const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+const CURSOR = new RegExp(String.raw`^(\w+)\.(${MARK})(?:_(${MARK})_(${XID})_(${UUID}))?$`);
+
+export const formatMark = ({ below, running }: Mark) => [below, ...running].join('-');
+
+function parseMark(text: string): Mark {
+  const [below = 0, ...running] = text.split('-').map(Number);
+  return { below, running };
+}
+
+export function formatCursor({ epoch, seen, paging }: Cursor): string {
+  const between = paging ? `_${formatMark(paging.goal)}_${paging.xid}_${paging.id}` : '';
+  return `${epoch}.${formatMark(seen)}${between}`;
+}
+
+export function parseCursor(text: string): Cursor | null {
+  const [, epoch, seen, goal, xid, id] = CURSOR.exec(text) ?? [];
+  if (!epoch || !seen) return null;
+  const paging = goal && id ? { goal: parseMark(goal), xid: Number(xid), id } : undefined;
+  return { epoch, seen: parseMark(seen), paging };
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import {
+  managerMoves,
+  needsComment,
+  type Decision,
+  type ErrorCode,
+  type Report,
+  type User,
+} from '@landslide/domain';
+import { afterDecision } from '../assessments/after-decision';
+import { instant } from '../clock';
+import type { Context } from '../context';
+import { invalidFields, Refusal } from '../http/refusal';
+import { moved } from './moves';
+import { findReport, lockReport, patchReport, readableBy } from './queries';
+import { namedReport } from './wire';
+
+export function decide(context: Context, manager: User, id: string, decision: Decision): Promise<Report> {
+  const { db, clock } = context;
+  return db.transaction().execute(async (trx) => {
+    const row = readableBy(manager, await lockReport(trx, id));
+    const refuse = async (code: ErrorCode, message: string) =>
+      new Refusal(code, message, { report: await namedReport(trx, row, manager) });
+
+    const replayed = row.status_events.find((event) => event.id === decision.id);
+    if (replayed?.to === decision.to) return namedReport(trx, row, manager);
+    if (replayed) throw invalidFields({ id: 'Another event of this report has that id.' });
+
+    if (row.deleted) throw await refuse('withdrawn', 'The owner has withdrawn this report.');
+    const to = managerMoves(row).find((move) => move === decision.to);
+    if (!to) throw await refuse('illegal_move', `A ${row.status} report cannot become ${decision.to}.`);
+    if (needsComment(to) && !decision.comment) throw invalidFields({ comment: 'comment_required' });
+    if (decision.seenUpdatedAt !== null && decision.seenUpdatedAt !== row.updated_at)
+      throw await refuse('stale_decision', 'The owner changed the report after you read it. Read it again.');
+
+    const at = instant(clock);
+    const event = {
+      id: decision.id ?? randomUUID(),
+      to,
+      byUserId: manager.id,
+      comment: decision.comment,
+      at,
+    };
+    const decided = await patchReport(trx, clock, row, {
+      ...moved(row, event),
+      ...(to === 'verified' && { confirmed_at: at }),
+    });
+    await afterDecision(trx, context, { row: decided, manager, input: decision.assessment });
+    return namedReport(trx, readableBy(manager, await findReport(trx, id)), manager);
+  });
+}

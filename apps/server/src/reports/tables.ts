@@ -1,0 +1,83 @@
+import type {
+  Assessment,
+  FiledStatus,
+  ListedPhoto,
+  Observations,
+  OwnerVersion,
+  PhenomenonKind,
+  PhenomenonType,
+  Rain,
+  StatusEvent,
+  Urgency,
+  WeatherSnapshot,
+} from '@landslide/domain';
+import type { Generated, Selectable } from 'kysely';
+import type { Json } from '../db/columns';
+
+export interface StoredPhoto extends ListedPhoto {
+  /** The file's name in the photo store. Null until the whole photo has arrived. */
+  key: string | null;
+}
+
+export type StoredEvent = Omit<StatusEvent, 'reportId' | 'byName'>;
+export type StoredVersion = Omit<OwnerVersion, 'photos'> & { photos: StoredPhoto[] };
+
+/** A report's photos and history are on its row, so that filing one is a single insert. */
+export interface ReportsTable {
+  id: string;
+  /** Outlives the account, and so has no foreign key. */
+  owner_id: string;
+
+  type: PhenomenonType;
+  other_text: string | null;
+  lat: number;
+  lng: number;
+  accuracy_m: number;
+  location_adjusted: boolean;
+  place_name: string | null;
+  event_at: string;
+  urgency: Urgency;
+  description: string;
+  people_affected: number | null;
+  observations: Json<Observations>;
+  photos: Json<StoredPhoto[]>;
+  /** False while the owner has never sent a photo list, and may upload photos unannounced. */
+  lists_photos: boolean;
+  weather: Json<WeatherSnapshot | null>;
+  created_at: string;
+  updated_at: string;
+  deleted: boolean;
+  late_version: Json<StoredVersion | null>;
+
+  status: FiledStatus;
+  status_events: Json<StoredEvent[]>;
+  /** When a manager verified it. */
+  confirmed_at: string | null;
+  assessment: Json<Assessment | null>;
+  event_id: string;
+
+  search_text: string;
+  kind: PhenomenonKind;
+  area1_code: string | null;
+  area1_name: string | null;
+  area2_code: string | null;
+  area2_name: string | null;
+  rain: Json<Rain | null>;
+  /** When to look up the rain. Null once nothing is owed. */
+  rain_due_at: string | null;
+
+  clock_doubtful: boolean;
+  received_at: string;
+  changed_at: string;
+  revision: number;
+  /** The transaction that last changed the row, which places it for the cursor. */
+  change_xid: Generated<number>;
+}
+
+export type ReportRow = Omit<Selectable<ReportsTable>, 'change_xid'>;
+
+export interface ReportsTables {
+  reports: ReportsTable;
+  /** One row. */
+  cursor_epoch: { epoch: string };
+}

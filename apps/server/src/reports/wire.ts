@@ -1,0 +1,75 @@
+import { photoPath, type Photo, type Report, type ReportArea, type User } from '@landslide/domain';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/schema';
+import { versionOf } from './columns';
+import type { ReportRow, StoredPhoto } from './tables';
+
+type Names = ReadonlyMap<string, string>;
+
+function toPhotos(reportId: string, photos: readonly StoredPhoto[]): Photo[] {
+  return photos.map(({ id, width, height, bytes, source, sha256, key }) => ({
+    id,
+    reportId,
+    width,
+    height,
+    bytes,
+    source,
+    sha256,
+    remoteUrl: key ? photoPath(reportId, id) : null,
+    uploadState: key ? 'done' : 'pending',
+  }));
+}
+
+const areaAt = (level: number, code: string | null, name: string | null): ReportArea[] =>
+  code === null ? [] : [{ level, code, name: name ?? code }];
+
+/** Without `names`, nobody is named, as feeds require. */
+export function toReport(row: ReportRow, names?: Names): Report {
+  const { id, late_version: late } = row;
+  return {
+    id,
+    ownerId: row.owner_id,
+    ownerName: names?.get(row.owner_id) ?? null,
+    ...versionOf(row),
+    photos: toPhotos(id, row.photos),
+    createdAt: row.created_at,
+    status: row.status,
+    statusEvents: row.status_events.map((event) => ({
+      ...event,
+      reportId: id,
+      byName: names?.get(event.byUserId) ?? null,
+    })),
+    weather: row.weather,
+    receivedAt: row.received_at,
+    clockDoubtful: row.clock_doubtful,
+    revision: row.revision,
+    lateVersion: late && { ...late, photos: toPhotos(id, late.photos) },
+    areas: [...areaAt(1, row.area1_code, row.area1_name), ...areaAt(2, row.area2_code, row.area2_name)],
+    rain: row.rain,
+    assessment: row.assessment,
+    eventId: row.event_id,
+  };
+}
+
+const selectNames = prepared<{ id: string; display_name: string }>(
+  'select id, display_name from users where id = any($1::uuid[])',
+);
+
+/** One query at most, and none when the reader is the only person involved. */
+async function namesIn(db: Db, rows: readonly ReportRow[], reader: User): Promise<Names> {
+  const ids = new Set(
+    rows.flatMap((row) => [row.owner_id, ...row.status_events.map(({ byUserId }) => byUserId)]),
+  );
+  ids.delete(reader.id);
+  const others = ids.size > 0 ? await selectNames(db, [[...ids]]) : [];
+  return new Map(others.map(({ id, display_name }) => [id, display_name])).set(reader.id, reader.displayName);
+}
+
+export async function namedReports(db: Db, rows: readonly ReportRow[], reader: User): Promise<Report[]> {
+  const names = await namesIn(db, rows, reader);
+  return rows.map((row) => toReport(row, names));
+}
+
+export async function namedReport(db: Db, row: ReportRow, reader: User): Promise<Report> {
+  return toReport(row, await namesIn(db, [row], reader));
+}

@@ -1,0 +1,23 @@
+import type { Listening } from './listen';
+import { StartupError } from './startup-error';
+
+/** Makes a server the life of this process: announces it, and drains it on SIGINT or SIGTERM. */
+export async function runUntilStopped(start: () => Promise<Listening>): Promise<Listening> {
+  const server = await start().catch((error: unknown) => {
+    if (!(error instanceof StartupError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  });
+
+  // A terminal and npm each pass on the same Ctrl-C, so a second signal must not cut the drain short.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => {
+      closing ??= server.close().then(() => process.exit(0));
+    });
+
+  if (!server.context.config.weatherUrl)
+    console.log('WEATHER_URL is not set, so reports carry no weather or rain.');
+  console.log(`Listening on ${server.url}`);
+  return server;
+}

@@ -1,0 +1,33 @@
+import type { Config } from './config';
+import { openDatabase } from './db/open';
+import { embeddedUpkeep } from './db/upkeep';
+import { databaseLease, UNCONTESTED } from './jobs/lease';
+import { listen, type Listening } from './listen';
+import { createLog } from './log';
+import { consoleMailer } from './mail/mailer';
+import { smtpMailer } from './mail/smtp';
+import { openPhotoStore } from './photos/open-store';
+
+/** Opens the database, photo store and mail relay that the settings name, and serves on them. */
+export async function serve(config: Config): Promise<Listening> {
+  const db = await openDatabase(config);
+  try {
+    const surroundings = {
+      config,
+      db,
+      clock: Date,
+      mailer: config.smtpUrl ? smtpMailer(config.smtpUrl, config.mailFrom) : consoleMailer,
+      photos: await openPhotoStore(config),
+      log: createLog(config.logLevel),
+    };
+    const listening = config.databaseUrl
+      ? await listen(surroundings, databaseLease(db, 'jobs'))
+      : await listen(surroundings, UNCONTESTED, (_app, { jobs }) => {
+          jobs.add(embeddedUpkeep(db));
+        });
+    return { ...listening, close: () => listening.close().finally(() => db.destroy()) };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
