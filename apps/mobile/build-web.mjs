@@ -1,13 +1,16 @@
 // Builds the browser app: node apps/mobile/build-web.mjs [outDir] [--source-maps]
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync, statSync } from 'node:fs';
-import { cp, readFile, rm, utimes, writeFile } from 'node:fs/promises';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { readBuildSettings } from './plugins/build-settings.js';
 
 const APP_DIR = import.meta.dirname;
+const ENV = { ...process.env, APP_TARGET: 'web', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const STAMP = '.build.json';
 const SOURCES = [
   'app',
   'src',
@@ -29,13 +32,15 @@ function filesIn(folder, recursive = true) {
 
 /** Folders count too, since deleting a file changes only its folder. @param {string} outDir */
 function isFresh(outDir) {
-  const builtAtMs = statSync(join(outDir, 'index.html'), { throwIfNoEntry: false })?.mtimeMs ?? 0;
+  if (!existsSync(join(outDir, STAMP))) return false;
+  const { startedAtMs, settings } = JSON.parse(readFileSync(join(outDir, STAMP), 'utf8'));
+  if (JSON.stringify(settings) !== JSON.stringify(readBuildSettings(ENV))) return false;
   const sources = [
     ...filesIn(APP_DIR, false).filter((path) => /(\.(ts|m?js|json|css)|\.env.*)$/.test(path)),
     ...SOURCES.flatMap((folder) => filesIn(join(APP_DIR, folder))),
     join(APP_DIR, '../../package-lock.json'),
   ];
-  return sources.every((path) => statSync(path).mtimeMs < builtAtMs);
+  return sources.every((path) => statSync(path).mtimeMs < startedAtMs);
 }
 
 /** @param {string} folder @param {string[]} flags */
@@ -44,7 +49,7 @@ function exportApp(folder, flags) {
   const { status } = spawnSync(
     process.execPath,
     [expo, 'export', '--platform', 'web', '--output-dir', folder, ...flags],
-    { cwd: APP_DIR, stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    { cwd: APP_DIR, stdio: 'inherit', env: ENV },
   );
   if (status !== 0) process.exit(status ?? 1);
 }
@@ -70,8 +75,8 @@ if (filesIn(outDir, false).length > 0 && !existsSync(join(outDir, '_expo'))) {
 if (isFresh(outDir)) {
   console.log('The browser app is up to date.');
 } else {
-  const startedAt = new Date();
-  // Built aside, so that a build that fails or is interrupted never passes for a whole one.
+  const stamp = { startedAtMs: Date.now(), settings: readBuildSettings(ENV) };
+  // Built aside, so that a build that fails leaves the last one in place.
   const staging = join(APP_DIR, '.expo', `web-${process.pid}`);
   console.log('Building the browser app. The first build takes a few minutes.');
   exportApp(staging, values['source-maps'] ? ['--source-maps'] : []);
@@ -88,7 +93,6 @@ if (isFresh(outDir)) {
   await rm(outDir, { recursive: true, force: true });
   await cp(staging, outDir, { recursive: true });
   await rm(staging, { recursive: true });
-  // A source saved during the build is then newer than it.
-  await utimes(join(outDir, 'index.html'), startedAt, startedAt);
-  console.log(`Built the browser app in ${Math.round((Date.now() - startedAt.getTime()) / 1000)} s.`);
+  await writeFile(join(outDir, STAMP), JSON.stringify(stamp));
+  console.log(`Built the browser app in ${Math.round((Date.now() - stamp.startedAtMs) / 1000)} s.`);
 }

@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { readBuildSettings } = require('./plugins/build-settings');
 
 const config = getDefaultConfig(__dirname);
+
+// The settings are inlined into the bundle, where Metro's cache would not see them change.
+config.cacheVersion = JSON.stringify(readBuildSettings(process.env));
 
 // A module is run when it is first used, so start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { SignedInOnly } from '@/components/shared/signed-in-only';
 import { useSession } from '@/hooks/use-session';
 import { FocusedOnly } from './focused-only';
-import { SignedInOnly } from './signed-in-only';
 import { TabBar, TABS } from './tab-bar';
 
 export function MainTabs() {

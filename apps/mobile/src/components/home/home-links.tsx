@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
+import MapIcon from 'lucide-react-native/icons/map';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Search from 'lucide-react-native/icons/search';
+import { Icon } from '@/components/ui/icon';
+import { Row, RowGroup } from '@/components/ui/row-group';
+import { useAction } from '@/hooks/use-action';
+import { useAppConfig } from '@/hooks/use-app-config';
+import { useMessages } from '@/hooks/use-messages';
+import { useOffline } from '@/hooks/use-offline';
+import { openWebsite } from '@/lib/links';
+import { homeMessages } from '@/messages/home';
+import { showToast } from '@/store/toast';
+
+export function HomeLinks() {
+  const t = useMessages(homeMessages);
+  const offline = useOffline();
+  const config = useAppConfig();
+
+  const website = useAction(async () => {
+    if (offline)
+      return showToast({ title: t.websiteOffline, message: t.websiteOfflineDetail, tone: 'amber' });
+    // A known link opens within the tap, which a browser demands of a new tab.
+    const known = config.data?.projectWebsiteUrl ? config : await config.refetch({ throwOnError: true });
+    const address = known.data?.projectWebsiteUrl;
+    if (!address) return showToast({ title: t.websiteUnset, tone: 'blue' });
+    if (!(await openWebsite(address))) showToast({ title: t.websiteBlocked, message: address, tone: 'red' });
+  });
+
+  return (
+    <RowGroup title={t.links}>
+      <Row icon={PhoneCall} tone="red" label={t.emergency} onPress={() => router.navigate('/emergency')} />
+      <Row icon={MapIcon} label={t.map} onPress={() => router.navigate('/map')} />
+      <Row icon={Search} label={t.search} onPress={() => router.navigate('/search')} />
+      <Row icon={Globe} label={t.website} trailing={<Icon icon={ExternalLink} />} onPress={website.run} />
+    </RowGroup>
+  );
+}

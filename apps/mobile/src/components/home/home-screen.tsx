@@ -1,0 +1,82 @@
+import { isManager } from '@landslide/domain';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ExpiredSignIn } from '@/components/shared/expired-sign-in';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { useUser } from '@/hooks/use-session';
+import { homeMessages } from '@/messages/home';
+import { DeviceWarnings } from './device-warnings';
+import { HomeLinks } from './home-links';
+import { InterruptedForm } from './interrupted-form';
+import { OutboxCard } from './outbox-card';
+import { ReviewCard } from './review-card';
+import { StatusCounts } from './status-counts';
+
+function Greeting({ name }: { name: string }) {
+  const t = useMessages(homeMessages);
+  const [hour] = useState(() => new Date().getHours());
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="small" tone="quiet">
+          {t.greeting(hour)}
+        </Text>
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
+      <IconButton
+        variant="raised"
+        icon={Settings}
+        label={t.settings}
+        onPress={() => router.navigate('/settings')}
+      />
+    </View>
+  );
+}
+
+function NewReportCard() {
+  const t = useMessages(homeMessages);
+  return (
+    <Card tone="green" depth="action" texture="corner" hills className="gap-4 p-4">
+      <View className="gap-1">
+        <Text role="heading" variant="heading">
+          {t.prompt}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {t.promptDetail}
+        </Text>
+      </View>
+      <Button large icon={Camera} label={t.newReport} onPress={() => router.navigate('/report/new')} />
+    </Card>
+  );
+}
+
+export function HomeScreen() {
+  const user = useUser();
+  if (!user) return null;
+
+  return (
+    <Screen inTabs contours>
+      <Greeting name={user.displayName} />
+      <OfflineBanner />
+      <NewReportCard />
+      <ExpiredSignIn />
+      <InterruptedForm />
+      <DeviceWarnings />
+      {isManager(user) && <ReviewCard />}
+      <OutboxCard />
+      <StatusCounts />
+      <HomeLinks />
+    </Screen>
+  );
+}

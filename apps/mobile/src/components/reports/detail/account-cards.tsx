@@ -1,0 +1,43 @@
+import { PHENOMENA } from '@landslide/domain';
+import type { ReportView } from '@landslide/sync';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { FieldNote } from '@/components/shared/phenomena/field-note';
+import { Callout } from '@/components/ui/callout';
+import { Text } from '@/components/ui/text';
+import { useFormats } from '@/hooks/use-formats';
+import { useMessages } from '@/hooks/use-messages';
+import { detailMessages } from '@/messages/report-detail';
+import { DetailCard, Entry } from './detail-card';
+
+export function AccountCard({ report }: { report: ReportView }) {
+  const t = useMessages(detailMessages);
+  return (
+    <DetailCard title={t.whatWasSeen} icon={NotebookPen}>
+      <Text selectable>{report.description}</Text>
+      <FieldNote report={report} />
+    </DetailCard>
+  );
+}
+
+export function ParticularsCard({ report }: { report: ReportView }) {
+  const t = useMessages(detailMessages);
+  const typeLabel = useMessages(PHENOMENA[report.type].label);
+  const formats = useFormats();
+  const { peopleAffected, receivedAt } = report;
+
+  return (
+    <DetailCard title={t.particulars} icon={ListChecks}>
+      <Entry name={t.type} value={report.type === 'other_instability' ? typeLabel : null} />
+      <Entry
+        name={t.peopleAffected}
+        value={peopleAffected === null ? t.notGiven : formats.number(peopleAffected)}
+      />
+      <Entry name={t.reporter} value={report.ownerName ?? t.formerUser} />
+      <Entry name={t.eventAt} value={formats.dateTime(report.eventAt)} />
+      <Entry name={t.filedAt} value={formats.dateTime(report.createdAt)} />
+      <Entry name={t.receivedAt} value={receivedAt && formats.dateTime(receivedAt)} />
+      {report.clockDoubtful && <Callout tone="amber" message={t.clockDoubtful} />}
+    </DetailCard>
+  );
+}

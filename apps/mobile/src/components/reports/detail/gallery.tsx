@@ -1,0 +1,59 @@
+import type { PhotoView } from '@landslide/sync';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ReportPhoto } from '@/components/shared/report-photo';
+import { Fact } from '@/components/ui/pill';
+import { Touchable } from '@/components/ui/touchable';
+import { useMessages } from '@/hooks/use-messages';
+import { detailMessages } from '@/messages/report-detail';
+import { PhotoViewer } from './photo-viewer';
+
+export type GalleryPhoto = Pick<PhotoView, 'id' | 'localName' | 'remoteUrl' | 'uploadState'>;
+
+const STATE_MARKS = {
+  pending: { tone: 'amber', icon: Clock },
+  uploading: { tone: 'blue', icon: CloudUpload },
+  done: { tone: 'green', icon: Check },
+  failed: { tone: 'red', icon: TriangleAlert },
+} as const;
+
+interface Props {
+  photos: readonly GalleryPhoto[];
+  /** Marks photos that have arrived too, which only their sender cares about. */
+  showsState: boolean;
+}
+
+export function Gallery({ photos, showsState }: Props) {
+  const t = useMessages(detailMessages);
+  const [viewed, setViewed] = useState<number | null>(null);
+  if (photos.length === 0) return null;
+
+  const perRow = photos.length === 4 ? 2 : Math.min(photos.length, 3);
+
+  return (
+    <View role="group" aria-label={t.photos} className="-m-1 flex-row flex-wrap">
+      {photos.map((photo, index) => (
+        <View key={photo.id} className="p-1" style={{ width: `${100 / perRow}%` }}>
+          <Touchable
+            label={`${t.photo(index + 1, photos.length)}, ${t.photoStates[photo.uploadState]}`}
+            onPress={() => setViewed(index)}
+            className="overflow-hidden rounded-card bg-recess"
+            style={{ aspectRatio: perRow === 1 ? 16 / 9 : perRow === 2 ? 4 / 3 : 1 }}
+          >
+            <ReportPhoto photo={photo} size="thumbnail" label="" style={{ width: '100%', height: '100%' }} />
+            {(showsState || photo.uploadState !== 'done') && (
+              <View className="absolute bottom-1.5 left-1.5 max-w-[90%] rounded-md bg-card">
+                <Fact label={t.photoStates[photo.uploadState]} {...STATE_MARKS[photo.uploadState]} />
+              </View>
+            )}
+          </Touchable>
+        </View>
+      ))}
+      {viewed !== null && <PhotoViewer photos={photos} firstIndex={viewed} onClose={() => setViewed(null)} />}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { isManager } from '@landslide/domain';
+import { ApiError } from '@landslide/sync';
+import { useQuery } from '@tanstack/react-query';
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import { ScrollView, View } from 'react-native';
+import { ExpiredSignIn } from '@/components/shared/expired-sign-in';
+import { EmptyView, ErrorView, LoadingView } from '@/components/ui/states';
+import { useMessages } from '@/hooks/use-messages';
+import { useReport } from '@/hooks/use-report';
+import { useUser } from '@/hooks/use-session';
+import { client } from '@/lib/client';
+import { detailMessages } from '@/messages/report-detail';
+import { DecisionBar } from '../review/decision-bar';
+import { AccountCard, ParticularsCard } from './account-cards';
+import { DeliveryCard } from './delivery-card';
+import { Gallery } from './gallery';
+import { HistoryCard } from './history-card';
+import { LateVersionCard } from './late-version-card';
+import { LocationCard } from './location-card';
+import { NoticeCard } from './notice-card';
+import { RainCard } from './rain-card';
+import { ReportHero } from './report-hero';
+import { WeatherCard } from './weather-card';
+
+/** Fetches a report that the device does not hold, such as a search result or a link from an e-mail. */
+function AbsentReport({ id }: { id: string }) {
+  const t = useMessages(detailMessages);
+  const { error, isFetching, refetch } = useQuery({
+    queryKey: ['absent-report', id],
+    queryFn: () => client.loadReport(id).then(() => null),
+    gcTime: 0,
+  });
+  const refused = error instanceof ApiError && error.failure.kind === 'refused';
+
+  if (isFetching) return <LoadingView rows={3} />;
+  if (error && !refused) return <ErrorView error={error} onRetry={refetch} />;
+  return <EmptyView icon={FileQuestion} tone="neutral" title={t.missing} message={t.missingDetail} />;
+}
+
+export function ReportDetail({ id }: { id: string }) {
+  const report = useReport(id);
+  const user = useUser();
+
+  if (!report || !user) {
+    return (
+      <View className="gap-4 p-4">
+        <ExpiredSignIn />
+        <AbsentReport id={id} />
+      </View>
+    );
+  }
+  const reviews = isManager(user) && report.receivedAt !== null;
+
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4 pb-6">
+        {report.notice && <NoticeCard id={id} notice={report.notice} />}
+        <ReportHero report={report} user={user} />
+        <ExpiredSignIn />
+        <DeliveryCard report={report} />
+        {report.lateVersion && <LateVersionCard report={report} late={report.lateVersion} />}
+        <Gallery photos={report.photos} showsState={report.isMine} />
+        <AccountCard report={report} />
+        <LocationCard report={report} />
+        <ParticularsCard report={report} />
+        <WeatherCard weather={report.weather} />
+        {report.rain && <RainCard rain={report.rain} />}
+        <HistoryCard events={report.statusEvents} />
+      </ScrollView>
+      {reviews && <DecisionBar report={report} user={user} />}
+    </>
+  );
+}

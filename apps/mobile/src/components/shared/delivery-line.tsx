@@ -1,0 +1,65 @@
+import type { Delivery } from '@landslide/sync';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { View } from 'react-native';
+import { Icon, type IconType } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { deliveryMessages } from '@/messages/delivery';
+import type { Tone } from '@/theme/tokens';
+
+interface Standing {
+  icon: IconType;
+  tone: Tone;
+  label: string;
+}
+
+export function useStanding(delivery: Delivery): Standing {
+  const t = useMessages(deliveryMessages);
+  switch (delivery.state) {
+    case 'delivered':
+      return { icon: CloudCheck, tone: 'green', label: t.received };
+    case 'saved':
+      return { icon: Smartphone, tone: 'amber', label: t.saved[delivery.what] };
+    case 'photos':
+      return {
+        icon: CloudUpload,
+        tone: 'blue',
+        label: t.sendingPhoto(delivery.photoNumber, delivery.photoCount),
+      };
+    case 'photo_failed':
+      return { icon: CloudAlert, tone: 'red', label: t.photoFailed };
+    case 'refused':
+      return { icon: CloudAlert, tone: 'red', label: t.refused };
+  }
+}
+
+export function MarkedLine({ icon, tone, label }: Standing) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon icon={icon} size={14} tone={tone} />
+      <Text variant="caption" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function PhotoProgress({ delivery }: { delivery: Delivery }) {
+  const t = useMessages(deliveryMessages);
+  if (delivery.state !== 'photos') return null;
+  return <ProgressBar label={t.progress} tone="blue" fraction={delivery.sentBytes / delivery.totalBytes} />;
+}
+
+/** Where a report stands, in one line. */
+export function DeliveryLine({ delivery }: { delivery: Delivery }) {
+  return (
+    <View className="gap-1.5">
+      <MarkedLine {...useStanding(delivery)} />
+      <PhotoProgress delivery={delivery} />
+    </View>
+  );
+}

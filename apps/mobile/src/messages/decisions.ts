@@ -1,0 +1,97 @@
+import { defineMessages } from './define-messages';
+
+export const decisionMessages = defineMessages({
+  en: {
+    moves: {
+      verified: {
+        action: 'Verify',
+        title: 'Verify this report?',
+        effect: 'It is counted in the monitoring feeds, and the reporter can no longer change it.',
+        confirm: 'Verify report',
+      },
+      rejected: {
+        action: 'Reject',
+        title: 'Reject this report?',
+        effect: 'The reporter reads your reason. A rejection is final.',
+        confirm: 'Reject report',
+      },
+      resolved: {
+        action: 'Resolve',
+        title: 'Resolve this report?',
+        effect: 'It is closed as dealt with. This is final.',
+        confirm: 'Resolve report',
+      },
+      submitted: {
+        action: 'Review without photos',
+        title: 'Review it without its photos?',
+        effect: 'You can then verify or reject it. Photos that come later are still added.',
+        confirm: 'Start review',
+      },
+    },
+    neverVerified:
+      'It has not been verified, so no landslide inventory will count it. If it is real, verify it first.',
+    reason: 'Reason',
+    comment: 'Comment (optional)',
+    notices: {
+      editTooLate: 'Your changes came after a manager’s decision',
+      withdrawalTooLate: 'A manager decided before your withdrawal arrived',
+      tooLateDetail: 'The decision stands. What you sent is kept below, where managers can read it too.',
+      superseded: 'This report was changed on your other device',
+      supersededDetail: 'That newer version is the one shown. On this device you had written:',
+      notApplied: (action: string) => `Your decision (${action}) was not applied`,
+      causes: {
+        edited: 'The reporter changed the report after you read it. Read it again, then decide.',
+        withdrawn: 'The reporter withdrew the report first.',
+        already_decided: 'Another manager decided first. Their decision is in the history.',
+      },
+      yourComment: 'Your comment:',
+    },
+  },
+  vi: {
+    moves: {
+      verified: {
+        action: 'Xác minh',
+        title: 'Xác minh báo cáo này?',
+        effect: 'Báo cáo được tính vào dữ liệu giám sát, và người báo không thể sửa nữa.',
+        confirm: 'Xác minh báo cáo',
+      },
+      rejected: {
+        action: 'Từ chối',
+        title: 'Từ chối báo cáo này?',
+        effect: 'Người báo sẽ đọc được lý do của bạn. Không thể đổi lại sau khi từ chối.',
+        confirm: 'Từ chối báo cáo',
+      },
+      resolved: {
+        action: 'Xử lý xong',
+        title: 'Đánh dấu đã xử lý xong?',
+        effect: 'Báo cáo được đóng vì đã giải quyết. Không thể đổi lại.',
+        confirm: 'Đánh dấu đã xử lý',
+      },
+      submitted: {
+        action: 'Xem xét khi chưa đủ ảnh',
+        title: 'Xem xét khi chưa đủ ảnh?',
+        effect: 'Sau đó bạn có thể xác minh hoặc từ chối. Ảnh đến sau vẫn được bổ sung.',
+        confirm: 'Bắt đầu xem xét',
+      },
+    },
+    neverVerified:
+      'Báo cáo chưa được xác minh nên sẽ không vào danh mục sạt lở. Nếu đúng sự thật, hãy xác minh trước.',
+    reason: 'Lý do',
+    comment: 'Nhận xét (không bắt buộc)',
+    notices: {
+      editTooLate: 'Thay đổi của bạn đến sau quyết định của cán bộ quản lý',
+      withdrawalTooLate: 'Cán bộ quản lý đã quyết định trước khi yêu cầu rút tới nơi',
+      tooLateDetail:
+        'Quyết định vẫn giữ nguyên. Nội dung bạn gửi được lưu bên dưới, cán bộ quản lý cũng xem được.',
+      superseded: 'Báo cáo này đã được thay đổi trên máy khác của bạn',
+      supersededDetail: 'Đang hiển thị bản mới hơn đó. Trên máy này bạn đã viết:',
+      notApplied: (action) => `Quyết định của bạn (${action}) chưa được áp dụng`,
+      causes: {
+        edited: 'Người báo đã sửa báo cáo sau khi bạn đọc. Hãy đọc lại rồi quyết định.',
+        withdrawn: 'Người báo đã rút báo cáo trước đó.',
+        already_decided: 'Một cán bộ khác đã quyết định trước. Quyết định đó có trong lịch sử.',
+      },
+      yourComment: 'Nhận xét của bạn:',
+    },
+  },
+});
