@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { NewReport } from '@/components/report-form/new-report';
+
+export default function NewReportRoute() {
+  const { draft } = useLocalSearchParams<{ draft?: string }>();
+  return <NewReport draftId={draft} />;
+}

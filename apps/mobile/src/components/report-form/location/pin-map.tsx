@@ -1,0 +1,48 @@
+import type { Position, SitePosition } from '@landslide/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SiteMap } from '@/components/shared/map/site-map';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { client } from '@/lib/client';
+import { formLocationMessages } from '@/messages/form-location';
+import { TypedCoordinates } from './typed-coordinates';
+
+const DISTRICT_ZOOM = 12;
+
+/** With no position yet, the reporter's last report is a better start than the whole world. */
+function startingFocus(position: Position | null) {
+  if (position) return { center: position };
+  const last = client.getSnapshot().reports.find(({ isMine }) => isMine);
+  return last && { center: { lat: last.lat, lng: last.lng }, zoom: DISTRICT_ZOOM };
+}
+
+export function PinMap({
+  position,
+  onPin,
+}: {
+  position: SitePosition | null;
+  onPin: (to: Position) => void;
+}) {
+  const t = useMessages(formLocationMessages);
+  const [focus, setFocus] = useState(() => startingFocus(position));
+  // The camera follows GPS and typed coordinates, but holds still under a finger.
+  if (position && !position.locationAdjusted && focus?.center !== position) setFocus({ center: position });
+
+  function pinTyped(to: Position): void {
+    setFocus({ center: to });
+    onPin(to);
+  }
+
+  return (
+    <>
+      <View className="h-64 overflow-hidden rounded-card border border-line">
+        <SiteMap label={t.map} focus={focus} pin={position} onPinMove={onPin} />
+      </View>
+      <Text variant="small" tone="quiet">
+        {t.mapHint}
+      </Text>
+      <TypedCoordinates onPosition={pinTyped} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { PHENOMENON_TYPES } from '@landslide/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ChipGroup } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
+import { useMessages } from '@/hooks/use-messages';
+import { reportFormMessages } from '@/messages/report-form';
+import { useFormSession } from '../form-session';
+import { useAnswering } from '../use-answering';
+import { TypeAdvice } from './type-advice';
+import { TypeQuestions } from './type-questions';
+import { TypeTile } from './type-tile';
+
+export function PhenomenonPart() {
+  const t = useMessages(reportFormMessages);
+  const { control, finder } = useFormSession();
+  const { field, fieldState } = useController({ control, name: 'type' });
+  const { chooseType } = useAnswering();
+  const [explained, setExplained] = useState(false);
+
+  const help = (
+    <View className="-my-3 -mr-4 max-w-full">
+      <Button
+        variant="plain"
+        tone="blue"
+        label={explained ? t.hideExplanations : t.explainTypes}
+        onPress={() => setExplained(!explained)}
+      />
+    </View>
+  );
+
+  return (
+    <View ref={finder.placeOf('type')}>
+      <Section ruled title={t.whatYouSee} aside={help}>
+        <FieldError error={fieldState.error?.message} />
+        <ChipGroup label={t.whatYouSee}>
+          {PHENOMENON_TYPES.map((type) => (
+            <TypeTile
+              key={type}
+              type={type}
+              chosen={type === field.value}
+              explained={explained}
+              onChoose={chooseType}
+            />
+          ))}
+        </ChipGroup>
+        {field.value && <TypeAdvice type={field.value} />}
+        {field.value && <TypeQuestions type={field.value} />}
+      </Section>
+    </View>
+  );
+}

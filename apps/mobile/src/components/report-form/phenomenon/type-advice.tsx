@@ -1,0 +1,30 @@
+import { isUrgent, PHENOMENA, type PhenomenonType } from '@landslide/domain';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { Callout } from '@/components/ui/callout';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { reportFormMessages } from '@/messages/report-form';
+import { useLanguage } from '@/store/language';
+import { RescueButtons } from '../rescue-buttons';
+
+export function TypeAdvice({ type }: { type: PhenomenonType }) {
+  const t = useMessages(reportFormMessages);
+  const language = useLanguage();
+  const { distinction, advice, urgency } = PHENOMENA[type];
+
+  return (
+    <>
+      <Text variant="small" tone="quiet">
+        {distinction[language]}
+      </Text>
+      <Callout
+        tone={isUrgent(urgency) ? 'red' : 'amber'}
+        icon={ShieldAlert}
+        title={t.staySafe}
+        message={advice[language]}
+      >
+        {isUrgent(urgency) && <RescueButtons />}
+      </Callout>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { answersTo, COMMON_QUESTIONS, PHENOMENA, type PhenomenonType } from '@landslide/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form-field';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { reportFormMessages } from '@/messages/report-form';
+import { useFormSession } from '../form-session';
+import { QuestionChips } from '../question-chips';
+
+export function TypeQuestions({ type }: { type: PhenomenonType }) {
+  const t = useMessages(reportFormMessages);
+  const { form, control, finder } = useFormSession();
+  const { leading, further } = PHENOMENA[type];
+  const more = [...further, ...COMMON_QUESTIONS];
+  // A resumed form hides none of its answers.
+  const [showsMore, setShowsMore] = useState(() =>
+    more.some((question) => answersTo(question, form.getValues('observations')).length > 0),
+  );
+
+  return (
+    <>
+      <Text variant="small" tone="quiet">
+        {t.questionsAreOptional}
+      </Text>
+      {leading.map((question) => (
+        <QuestionChips key={question.key} question={question} />
+      ))}
+      {type === 'other_instability' && (
+        <View ref={finder.placeOf('otherText')} className="pt-1">
+          <FormField control={control} name="otherText" label={t.otherText} hint={t.otherTextHint} />
+        </View>
+      )}
+      {showsMore && more.map((question) => <QuestionChips key={question.key} question={question} />)}
+      <Button
+        variant="recessed"
+        className="mt-1"
+        icon={showsMore ? ChevronUp : ChevronDown}
+        label={showsMore ? t.fewerQuestions : t.moreQuestions(more.length)}
+        onPress={() => setShowsMore(!showsMore)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { PHENOMENA, type PhenomenonType } from '@landslide/domain';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { PhenomenonPictogram } from '@/components/shared/phenomena/phenomenon-pictogram';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useLanguage } from '@/store/language';
+import { tint } from '@/theme/tint';
+import { usePalette } from '@/theme/use-palette';
+
+/** Past this, a phone's larger text no longer fits two tiles to a line. */
+const TWO_ACROSS_MAX_FONT_SCALE = 1.1;
+
+interface Props {
+  type: PhenomenonType;
+  chosen: boolean;
+  /** Adds the line that tells the type from its neighbours. */
+  explained: boolean;
+  onChoose: (type: PhenomenonType) => void;
+}
+
+export const TypeTile = memo(function TypeTile({ type, chosen, explained, onChoose }: Props) {
+  const language = useLanguage();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const { label, distinction } = PHENOMENA[type];
+  const fillsLine = explained || fontScale > TWO_ACROSS_MAX_FONT_SCALE;
+
+  return (
+    <Touchable
+      haptic
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChoose(type)}
+      className={`min-h-16 max-w-full grow flex-row items-center gap-2 rounded-control border py-1.5 pl-2 pr-1 ${fillsLine ? 'basis-full' : 'basis-[9.5rem]'}`}
+      style={
+        chosen
+          ? { ...tint(palette.blue), borderColor: palette.blue }
+          : { backgroundColor: palette.card, borderColor: palette.line }
+      }
+    >
+      <PhenomenonPictogram type={type} size={44} color={chosen ? palette.blue : palette.ink} />
+      <View className="flex-1">
+        <Text variant="label" tone={chosen ? 'blue' : 'ink'}>
+          {label[language]}
+        </Text>
+        {explained && <Text variant="small">{distinction[language]}</Text>}
+      </View>
+      {chosen && (
+        <View className="absolute -right-1 -top-1 rounded-full bg-blue p-[3px]">
+          <Icon icon={Check} size={12} tone="onSolid" />
+        </View>
+      )}
+    </Touchable>
+  );
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from 'expo-router';
+import { memo, useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Callout } from '@/components/ui/callout';
+import { SheetScreen } from '@/components/ui/sheet-screen';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useMessages } from '@/hooks/use-messages';
+import { onForegroundChange } from '@/lib/foreground';
+import { reportFormMessages } from '@/messages/report-form';
+import { DescriptionPart } from './description-part';
+import { DetailsPart } from './details-part';
+import { FormFooter } from './form-footer';
+import { createFormSession, FormSessionContext, useFormSession, type FormSession } from './form-session';
+import { LeaveQuestion } from './leave-question';
+import { LocationPart } from './location/location-part';
+import type { Opening } from './opening';
+import { PhenomenonPart } from './phenomenon/phenomenon-part';
+import { PhotosPart } from './photos/photos-part';
+import { TimePart } from './time-part';
+import { UrgencyPart } from './urgency-part';
+import { useFormEnding } from './use-form-ending';
+
+function useAutosaving({ opening, form, autosave }: FormSession): void {
+  useEffect(() => {
+    const stopWatching = form.subscribe({ formState: { values: true }, callback: autosave.noteChange });
+    const stopListening = onForegroundChange(autosave.flush);
+    return () => {
+      stopWatching();
+      stopListening();
+      autosave.flush();
+    };
+  }, [form, autosave]);
+
+  // With the id in its address, a reloaded page returns to this form.
+  const hasCopy = useStore(autosave.store, (state) => state.hasCopy);
+  const navigation = useNavigation<{ setParams: (params: { draft: string }) => void }>();
+  useEffect(() => {
+    if (hasCopy && opening.kind === 'new') navigation.setParams({ draft: opening.id });
+  }, [hasCopy, opening, navigation]);
+}
+
+const FormPage = memo(function FormPage() {
+  const t = useMessages(reportFormMessages);
+  const { opening, finder } = useFormSession();
+
+  return (
+    <View ref={finder.pageRef}>
+      {opening.recovered && (
+        <View className="pt-4">
+          <Callout tone="blue" message={t.recovered} />
+        </View>
+      )}
+      <PhotosPart />
+      <PhenomenonPart />
+      <UrgencyPart />
+      <LocationPart />
+      <TimePart />
+      <DescriptionPart />
+      <DetailsPart />
+    </View>
+  );
+});
+
+export function ReportForm({ opening }: { opening: Opening }) {
+  const t = useMessages(reportFormMessages);
+  const [session] = useState(() => createFormSession(opening));
+  useForm({ formControl: session.form.formControl });
+  useAutosaving(session);
+  const ending = useFormEnding(session);
+  useBackButton(ending.close);
+
+  return (
+    <FormSessionContext value={session}>
+      <SheetScreen
+        title={{ new: t.newReport, draft: t.draft, edit: t.editReport }[opening.kind]}
+        subtitle={t.worksOffline}
+        scrollRef={session.finder.scrollRef}
+        onClose={ending.close}
+        footer={<FormFooter ending={ending} />}
+      >
+        <FormPage />
+      </SheetScreen>
+      <LeaveQuestion ending={ending} />
+    </FormSessionContext>
+  );
+}

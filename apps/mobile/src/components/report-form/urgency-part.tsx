@@ -1,0 +1,52 @@
+import { isUrgent, suggestUrgency, URGENCIES } from '@landslide/domain';
+import { useController, useWatch } from 'react-hook-form';
+import { Callout } from '@/components/ui/callout';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { Tiles } from '@/components/ui/tiles';
+import { useMessages } from '@/hooks/use-messages';
+import { commonMessages } from '@/messages/common';
+import { reportFormMessages } from '@/messages/report-form';
+import { useLanguage } from '@/store/language';
+import { URGENCY_TONES } from '@/theme/tones';
+import { useFormSession } from './form-session';
+import { RescueButtons } from './rescue-buttons';
+
+export function UrgencyPart() {
+  const t = useMessages(reportFormMessages);
+  const names = useMessages(commonMessages).urgency;
+  const language = useLanguage();
+  const { control } = useFormSession();
+  const { field } = useController({ control, name: 'urgency' });
+  const suggestion = useWatch({
+    control,
+    name: ['type', 'observations'],
+    compute: ([type, observations]) => type && suggestUrgency({ type, observations }, language),
+  });
+  const urgency = field.value ?? suggestion?.urgency ?? null;
+
+  function explanation(): string {
+    if (!suggestion) return t.urgencyFollowsType;
+    const name = names[suggestion.urgency];
+    return suggestion.reason ? t.suggestedBecause(name, suggestion.reason) : t.suggestedForType(name);
+  }
+
+  return (
+    <Section ruled title={t.urgency}>
+      <Tiles
+        label={t.urgency}
+        options={URGENCIES.map((value) => ({ value, label: names[value], tone: URGENCY_TONES[value] }))}
+        value={urgency}
+        onChange={field.onChange}
+      />
+      <Text role="status" variant="small" tone="quiet">
+        {explanation()}
+      </Text>
+      {urgency && isUrgent(urgency) && (
+        <Callout tone="red" title={t.noRescue} message={t.noRescueDetail}>
+          <RescueButtons />
+        </Callout>
+      )}
+    </Section>
+  );
+}

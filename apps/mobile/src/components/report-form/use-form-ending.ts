@@ -1,0 +1,89 @@
+import { hasUnsavedWork } from '@landslide/domain';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useMessages } from '@/hooks/use-messages';
+import { client } from '@/lib/client';
+import { haptics } from '@/lib/haptics';
+import { reportFormMessages } from '@/messages/report-form';
+import { showToast } from '@/store/toast';
+import type { FormSession } from './form-session';
+
+type Way = 'submit' | 'draft' | 'discard';
+
+/** The ways out of a form. Each leaves only once the device has stored the outcome. */
+export function useFormEnding({ opening, form, check, autosave, intake, finder }: FormSession) {
+  const { id, kind } = opening;
+  const t = useMessages(reportFormMessages);
+  const goBack = useGoBack(kind === 'edit' ? `/report/${id}` : '/');
+  const [underWay, setUnderWay] = useState<Way | null>(null);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const [asking, setAsking] = useState(false);
+  const running = useRef(false);
+
+  const attempt = (way: Way, end: () => Promise<void>) => () => {
+    if (running.current) return;
+    running.current = true;
+    Keyboard.dismiss();
+    setAsking(false);
+    setFailure(null);
+    setUnderWay(way);
+    void end()
+      .catch((error: unknown) => {
+        haptics.warning();
+        setFailure({ error });
+      })
+      .finally(() => {
+        running.current = false;
+        setUnderWay(null);
+      });
+  };
+
+  async function pointAt(fields: string[]) {
+    haptics.warning();
+    await finder.showFirst(fields);
+  }
+
+  const file = form.handleSubmit(
+    async (content) => {
+      await autosave.endWith(() => client.submit(id, content, form.getValues('photos')));
+      haptics.success();
+      if (kind === 'edit') goBack();
+      else router.replace(`/report/${id}`);
+    },
+    (errors) => pointAt(Object.keys(errors)),
+  );
+
+  const submit = attempt('submit', async () => {
+    // Errors show at once; only a form that can be filed waits for its photos.
+    const isReady = 'content' in check(form.getValues());
+    await (isReady && !(await intake.allArrived()) ? pointAt(['photos']) : file());
+  });
+
+  const saveDraft = attempt('draft', async () => {
+    if (!(await intake.allArrived())) return pointAt(['photos']);
+    await autosave.endWith(() => client.saveDraft(id, form.getValues()));
+    showToast({ title: t.draftSaved, tone: 'green' });
+    goBack();
+  });
+
+  const discard = attempt('discard', async () => {
+    await autosave.endWith(async () => {
+      await intake.allArrived();
+      await client.discardForm(id);
+    });
+    goBack();
+  });
+
+  function close(): void {
+    if (running.current) return;
+    if (intake.store.getState().preparingCount > 0 || hasUnsavedWork(form.getValues(), opening.saved))
+      setAsking(true);
+    else discard();
+  }
+
+  return { underWay, failure, asking, submit, saveDraft, discard, close, stay: () => setAsking(false) };
+}
+
+export type FormEnding = ReturnType<typeof useFormEnding>;
