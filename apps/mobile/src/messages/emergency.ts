@@ -1,0 +1,38 @@
+import { defineMessages } from './define-messages';
+
+export const emergencyMessages = defineMessages({
+  en: {
+    title: 'Emergency',
+    inDanger: 'In danger now?',
+    advice: 'Move sideways out of the path of the slide, away from streams. Then call.',
+    call: (number: string) => `Call ${number}`,
+    callContact: (contact: string) => `Call ${contact}`,
+    national: 'National emergency number',
+    categories: { rescue: 'Rescue', medical: 'Medical', authority: 'Local authority', other: 'Other' },
+    noDialer: 'This device cannot place the call',
+    dialByHand: (number: string) => `Dial ${number} on a phone.`,
+    syncedAt: (time: string) => `Last synced ${time}`,
+    neverSynced: 'Local numbers have not been downloaded yet',
+    noneListed: 'No local numbers have been listed yet.',
+    offline: 'You are offline. Calls need no internet.',
+    refresh: 'Refresh',
+    refreshFailed: 'The list could not be refreshed.',
+  },
+  vi: {
+    title: 'Khẩn cấp',
+    inDanger: 'Đang gặp nguy hiểm?',
+    advice: 'Chạy sang ngang, ra khỏi hướng đất trượt và tránh xa khe suối. Sau đó hãy gọi.',
+    call: (number) => `Gọi ${number}`,
+    callContact: (contact) => `Gọi ${contact}`,
+    national: 'Số khẩn cấp quốc gia',
+    categories: { rescue: 'Cứu nạn', medical: 'Y tế', authority: 'Chính quyền địa phương', other: 'Khác' },
+    noDialer: 'Máy này không gọi điện được',
+    dialByHand: (number) => `Hãy bấm số ${number} trên điện thoại.`,
+    syncedAt: (time) => `Cập nhật lần cuối ${time}`,
+    neverSynced: 'Chưa tải được các số của địa phương',
+    noneListed: 'Chưa có số nào của địa phương trong danh sách.',
+    offline: 'Đang mất kết nối. Gọi điện không cần internet.',
+    refresh: 'Cập nhật',
+    refreshFailed: 'Không cập nhật được danh sách.',
+  },
+});
