@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Position } from '../common/distance';
 import { failsWith } from '../common/problems';
 import { countSchema, idSchema, latitudeSchema, longitudeSchema, orNull } from '../common/scalars';
 import { PHENOMENON_TYPES } from './kinds';
@@ -14,6 +15,7 @@ export const LOSS_COUNTS = [
 export const LOSS_AMOUNTS = ['roadM', 'hectares'] as const;
 export const LOSS_FIGURES = [...LOSS_COUNTS, ...LOSS_AMOUNTS] as const;
 export type LossFigure = (typeof LOSS_FIGURES)[number];
+export type Losses = Record<LossFigure, number | null>;
 
 const AMOUNT_MAX = 10_000_000;
 const amountSchema = z.number(failsWith('amount_invalid')).min(0).max(AMOUNT_MAX);
@@ -51,3 +53,14 @@ export const assessmentSchema = z.object({
   at: z.string(),
 });
 export type Assessment = z.output<typeof assessmentSchema>;
+
+/** Newest first. `byName` is null when the account has been deleted. */
+export const assessmentHistorySchema = z.object({
+  assessments: z.array(assessmentSchema.extend({ byName: z.string().nullable() })),
+});
+export type AssessmentHistory = z.output<typeof assessmentHistorySchema>;
+
+/** Where it happened: the verifier's position if there is one, and otherwise the reporter's. */
+export function siteOf(reported: Position, assessment?: Pick<Assessment, 'lat' | 'lng'> | null): Position {
+  return { lat: assessment?.lat ?? reported.lat, lng: assessment?.lng ?? reported.lng };
+}

@@ -1,5 +1,6 @@
 import { distanceM, type Position } from '../common/distance';
 import { foldText } from '../common/text';
+import { siteOf } from '../report/assessment';
 import type { FiledStatus, PhenomenonType, Urgency } from '../report/kinds';
 import type { Report } from '../report/report';
 
@@ -30,7 +31,8 @@ export type Searchable = Pick<
   | 'description'
   | 'placeName'
   | 'otherText'
->;
+> &
+  Partial<Pick<Report, 'assessment'>>;
 
 /** Line breaks keep a phrase from matching across two fields. */
 export function searchTextOf(report: Pick<Report, 'description' | 'placeName' | 'otherText'>): string {
@@ -51,7 +53,7 @@ export function matchesFilters(report: Searchable, filters: ReportFilters): bool
     (!from || report.eventAt >= from) &&
     (!to || report.eventAt <= to) &&
     (!area || report.areas.some(({ code }) => code === area)) &&
-    (!near || distanceM(near, report) <= near.km * 1000) &&
+    (!near || distanceM(near, siteOf(report, report.assessment)) <= near.km * 1000) &&
     (!q || searchTextOf(report).includes(foldText(q)))
   );
 }

@@ -1,3 +1,5 @@
+export * from '../areas';
+export * from './events';
 export * from './filters';
 export * from './results';
 export * from './summary';
