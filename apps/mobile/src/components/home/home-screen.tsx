@@ -47,7 +47,7 @@ function Greeting({ name }: { name: string }) {
 function NewReportCard() {
   const t = useMessages(homeMessages);
   return (
-    <Card tone="green" depth="action" texture="corner" hills className="gap-4 p-4">
+    <Card tone="green" depth="action" texture="corner" hills className="gap-4 p-4 pb-5">
       <View className="gap-1">
         <Text role="heading" variant="heading">
           {t.prompt}

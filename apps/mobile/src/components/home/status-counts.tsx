@@ -31,7 +31,7 @@ function CountTile({ status, count }: { status: Status; count: number }) {
       role="link"
       label={`${label}: ${count}`}
       onPress={() => router.navigate({ pathname: '/reports', params: { list: 'mine', status } })}
-      className="min-w-[30%] grow rounded-card"
+      className="min-w-[33.3%] grow rounded-card p-1"
     >
       <Card className="grow gap-1.5 px-2.5 pb-3 pt-2.5">
         <View className="flex-row items-center gap-2">
@@ -58,7 +58,7 @@ export function StatusCounts() {
   return (
     <View className="gap-2">
       <Eyebrow title={t.myReports} />
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="-m-1 flex-row flex-wrap">
         {STATUSES.map((status) => (
           <CountTile key={status} status={status} count={counts[status] ?? 0} />
         ))}

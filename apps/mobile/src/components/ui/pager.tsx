@@ -4,13 +4,14 @@ import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 interface Props {
+  label: string;
   pages: ReactElement[];
   index: number;
   onTurn: (index: number) => void;
 }
 
-/** Pages turned by a swipe or by `index`. It brings the gesture libraries, so import it lazily. */
-export function Pager({ pages, index, onTurn }: Props) {
+/** Pages turned by a swipe or by `index`. */
+export function Pager({ label, pages, index, onTurn }: Props) {
   const carousel = useRef<CarouselRef>(null);
   const [firstIndex] = useState(index);
   const animated = !useReducedMotion();
@@ -20,7 +21,7 @@ export function Pager({ pages, index, onTurn }: Props) {
   }, [index, animated]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureHandlerRootView aria-label={label} style={{ flex: 1 }}>
       <Carousel
         ref={carousel}
         data={pages}

@@ -44,7 +44,12 @@ export function Gallery({ photos, showsState }: Props) {
             className="overflow-hidden rounded-card bg-recess"
             style={{ aspectRatio: perRow === 1 ? 16 / 9 : perRow === 2 ? 4 / 3 : 1 }}
           >
-            <ReportPhoto photo={photo} size="thumbnail" label="" style={{ width: '100%', height: '100%' }} />
+            <ReportPhoto
+              photo={photo}
+              size="thumbnail"
+              label={t.photo(index + 1, photos.length)}
+              style={{ width: '100%', height: '100%' }}
+            />
             {(showsState || photo.uploadState !== 'done') && (
               <View className="absolute bottom-1.5 left-1.5 max-w-[90%] rounded-md bg-card">
                 <Fact label={t.photoStates[photo.uploadState]} {...STATE_MARKS[photo.uploadState]} />

@@ -6,14 +6,12 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReportPhoto } from '@/components/shared/report-photo';
 import { IconButton } from '@/components/ui/icon-button';
-import { lazyView } from '@/components/ui/lazy-view';
+import { Pager } from '@/components/ui/pager';
 import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
 import { commonMessages } from '@/messages/common';
 import { detailMessages } from '@/messages/report-detail';
 import { MEDIA } from '@/theme/tokens';
-
-const Pager = lazyView(() => import('@/components/ui/pager').then((loaded) => loaded.Pager));
 
 interface Props {
   photos: readonly { id: string; localName: string | null; remoteUrl: string | null }[];
@@ -37,7 +35,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: Props) {
       size={page === index ? 'full' : 'thumbnail'}
       fit="contain"
       label={t.photo(page + 1, photos.length)}
-      style={{ width: '100%', height: '100%', backgroundColor: MEDIA.backdrop }}
+      style={{ width: '100%', height: '100%' }}
     />
   ));
 
@@ -59,7 +57,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: Props) {
           </Text>
           <IconButton variant="media" icon={X} label={close} onPress={onClose} />
         </View>
-        <Pager pages={pages} index={index} onTurn={setChosen} />
+        <Pager label={t.photos} pages={pages} index={index} onTurn={setChosen} />
         {photos.length > 1 && (
           <View className="flex-row justify-center gap-8 py-3">
             <IconButton

@@ -78,7 +78,7 @@ export function ReportHero({ report, user }: { report: ReportView; user: User })
             {title}
           </Text>
           <Text variant="small" tone="quiet">
-            {[report.placeName, formats.dateTime(report.eventAt)].filter(Boolean).join(' · ')}
+            {[report.placeName, formats.dateTime(report.eventAt)].filter(Boolean).join('\n')}
           </Text>
         </View>
       </View>

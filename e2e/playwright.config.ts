@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { program } from '../testing/prerequisites';
+import { CHROMIUM_FLAGS, DEVICE } from './support/device';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: process.env.E2E_OUTPUT_DIR ?? '../test-results',
+  fullyParallel: true,
+  forbidOnly: process.env.CI === 'true',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    ...DEVICE,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: program('chromium') ?? undefined, args: CHROMIUM_FLAGS },
+  },
+});

@@ -1,0 +1,84 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { openInMemory } from '../../apps/server/src/db/embedded';
+import { migrate } from '../../apps/server/src/db/migrate';
+import type { Db } from '../../apps/server/src/db/schema';
+import { emptyDatabase } from './empty-database';
+import { startTestServer, type Account, type TestServer } from './server';
+import { enterCode } from './sign-in';
+import { watchPages } from './watch-pages';
+
+type Role = 'reporter' | 'manager' | 'admin';
+
+interface Fixtures {
+  /** Settings for the server, as in its environment. */
+  settings: Record<string, string>;
+  /** A server with an empty database, for this test alone. */
+  server: TestServer;
+  /** Signs an account, or a new one of that role, in on `page` or on `device`, and ends on Home. */
+  signIn: (who: Role | Account, device?: Page) => Promise<Account>;
+  /** A page with storage of its own. */
+  anotherDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  faults: string[];
+}
+
+export const test = base.extend<Fixtures, { database: Db }>({
+  settings: [{}, { option: true }],
+
+  // Making a database takes seconds, so a worker makes one and empties it between tests.
+  database: [
+    async ({ browserName: _ }, provide) => {
+      const db = await openInMemory();
+      await migrate(db);
+      await provide(db);
+      await db.destroy();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ database, settings }, provide) => {
+    const server = await startTestServer(database, settings);
+    await provide(server);
+    await server.close();
+    await emptyDatabase(database);
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  faults: [
+    async ({ context }, provide) => {
+      const faults: string[] = [];
+      watchPages(context, faults);
+      await provide(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  signIn: ({ page, server }, provide) =>
+    provide(async (who, device = page) => {
+      const account = typeof who === 'string' ? await server.signIn(who) : who;
+      await device.goto('/app/sign-in');
+      await enterCode(device, account.user.email, server.codeFor);
+      await device.getByRole('tablist').waitFor();
+      return account;
+    }),
+
+  anotherDevice: async ({ browser, faults }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      watchPages(context, faults);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
