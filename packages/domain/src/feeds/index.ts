@@ -1,1 +1,2 @@
-export {};
+export * from './export-files';
+export * from './keys';

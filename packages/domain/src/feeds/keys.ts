@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { nameSchema } from '../common/text';
+
+export const feedKeyInputSchema = z.object({
+  name: nameSchema,
+  photos: z
+    .boolean()
+    .nullish()
+    .transform((photos) => photos ?? false),
+});
+export type FeedKeyInput = z.output<typeof feedKeyInputSchema>;
+
+export const feedKeySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** Whether the key also opens photos. */
+  photos: z.boolean(),
+  /** The key's last characters, by which its holder can name it. */
+  ending: z.string(),
+  createdAt: z.string(),
+});
+export type ListedFeedKey = z.output<typeof feedKeySchema>;
+
+/** The only reply that ever holds the key itself. */
+export const madeFeedKeySchema = feedKeySchema.extend({ key: z.string() });
+export type MadeFeedKey = z.output<typeof madeFeedKeySchema>;
