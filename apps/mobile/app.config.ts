@@ -83,8 +83,11 @@ const config: ExpoConfig = {
     googleServicesFile: firebaseFiles?.ios,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      // Local networking is how a development build reaches its bundler.
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        // This is how a development build reaches its bundler.
+        ...(process.env.NODE_ENV !== 'production' && { NSAllowsLocalNetworking: true }),
+      },
     },
   },
   android: {

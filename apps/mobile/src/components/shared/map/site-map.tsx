@@ -4,7 +4,7 @@ import { usePalette } from '@/theme/use-palette';
 import type { SiteMapProps } from './map-props';
 
 // The only import of the map library, so that no screen waits for it or fails with it.
-const MapCanvas = lazyView(() => import('./map-canvas').then((loaded) => loaded.MapCanvas));
+const MapCanvas = lazyView(() => import('./start-map').then(({ startMap }) => startMap()));
 
 /** The app's one map. It fills its parent. */
 export function SiteMap(props: SiteMapProps) {

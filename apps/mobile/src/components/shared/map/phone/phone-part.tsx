@@ -9,7 +9,7 @@ import {
 } from '@rnmapbox/maps';
 import type { Feature } from 'geojson';
 import { type ComponentType, memo } from 'react';
-import { layerIdOf, type SceneLayer, type ScenePart } from './scene-part';
+import { layerIdOf, type SceneLayer, type ScenePart } from '../scene-part';
 
 interface LayerProps {
   id: string;

@@ -1,20 +1,14 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
-import { use } from 'react';
+import type { ComponentType } from 'react';
 import { settings } from '@/lib/settings';
 import { MapNotice } from './map-notice';
 import type { SiteMapProps } from './map-props';
-import { PhoneMap } from './phone-map';
+import { PhoneMap } from './phone/phone-map';
 
 /** Without a token, making any map view crashes Android, and turning telemetry off makes one. */
-async function startMapbox(): Promise<boolean> {
-  if (!settings.mapboxToken) return false;
+export async function startMap(): Promise<ComponentType<SiteMapProps>> {
+  if (!settings.mapboxToken) return MapNotice;
   await setAccessToken(settings.mapboxToken);
   setTelemetryEnabled(false);
-  return true;
-}
-
-const started = startMapbox();
-
-export function MapCanvas(props: SiteMapProps) {
-  return use(started) ? <PhoneMap {...props} /> : <MapNotice />;
+  return PhoneMap;
 }

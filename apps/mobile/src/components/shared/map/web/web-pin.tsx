@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useMessages } from '@/hooks/use-messages';
 import { mapMessages } from '@/messages/map';
-import { positionOf } from './camera';
-import type { SiteMapProps } from './map-props';
-import { PinMark } from './pin-mark';
+import { positionOf } from '../camera';
+import type { SiteMapProps } from '../map-props';
+import { PinMark } from '../pin-mark';
 
 type WebPinProps = Pick<SiteMapProps, 'pinUrgency' | 'onPinMove'> & { map: WebMap; pin: Position };
 

@@ -9,16 +9,16 @@ import { settings } from '@/lib/settings';
 import { mapMessages } from '@/messages/map';
 import { FONTS } from '@/theme/tokens';
 import { type Palette, usePalette } from '@/theme/use-palette';
-import { mapboxStyleOf, outlinePart, tilesPart } from './base-parts';
-import { FLIGHT_MS } from './camera';
-import { MapCredit, OUTLINE_CREDIT } from './map-credit';
-import { MapNotice } from './map-notice';
-import type { SiteMapProps } from './map-props';
+import { mapboxStyleOf, outlinePart, tilesPart } from '../base-parts';
+import { FLIGHT_MS } from '../camera';
+import { MapCredit, OUTLINE_CREDIT } from '../map-credit';
+import { MapNotice } from '../map-notice';
+import type { SiteMapProps } from '../map-props';
 import { moveWebMap } from './open-web-map';
-import type { ScenePart } from './scene-part';
+import type { ScenePart } from '../scene-part';
 import { showScene } from './show-scene';
-import { useFocus } from './use-focus';
-import { useScene } from './use-scene';
+import { useFocus } from '../use-focus';
+import { useScene } from '../use-scene';
 import { useWebMap } from './use-web-map';
 import { WebPin } from './web-pin';
 import './web-map.css';
@@ -30,7 +30,7 @@ function baseParts(palette: Palette): ScenePart[] {
   return [outlinePart(palette), tilesPart('mapbox', `${tiles}?access_token=${settings.mapboxToken}`, 512, 1)];
 }
 
-export function MapCanvas(props: SiteMapProps) {
+export function BrowserMap(props: SiteMapProps) {
   const { pin, pinUrgency, onPinMove, covered = { top: 0, bottom: 0 } } = props;
   const t = useMessages(mapMessages);
   const palette = usePalette();

@@ -1,8 +1,8 @@
 import { Map as WebMap, ScaleControl } from 'maplibre-gl';
 import type { Palette } from '@/theme/use-palette';
-import { ground } from './base-parts';
-import { FIT_PADDING_PT, lngLatOf, MAX_ZOOM, SITE_ZOOM, WORLD } from './camera';
-import type { Focus, SiteMapProps } from './map-props';
+import { ground } from '../base-parts';
+import { FIT_PADDING_PT, lngLatOf, MAX_ZOOM, SITE_ZOOM, WORLD } from '../camera';
+import type { Focus, SiteMapProps } from '../map-props';
 
 export function moveWebMap(map: WebMap, focus: Focus, duration: number) {
   if ('center' in focus) {

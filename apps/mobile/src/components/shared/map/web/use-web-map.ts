@@ -1,13 +1,13 @@
 import type { Map as WebMap, MapMouseEvent } from 'maplibre-gl';
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import { usePalette } from '@/theme/use-palette';
-import { overlayPartId } from './base-parts';
-import { CLUSTER_ZOOM_STEP, FLIGHT_MS, positionOf } from './camera';
-import type { Bounds, SiteMapProps } from './map-props';
-import { REPORTS_PART } from './mark-parts';
+import { overlayPartId } from '../base-parts';
+import { CLUSTER_ZOOM_STEP, FLIGHT_MS, positionOf } from '../camera';
+import type { Bounds, SiteMapProps } from '../map-props';
+import { REPORTS_PART } from '../mark-parts';
 import { moveWebMap, openWebMap } from './open-web-map';
-import { tapTarget } from './report-features';
-import { layerIdOf } from './scene-part';
+import { tapTarget } from '../report-features';
+import { layerIdOf } from '../scene-part';
 
 const PINS_LAYER = layerIdOf(REPORTS_PART, 0);
 const FINGER_RADIUS_PX = 16;

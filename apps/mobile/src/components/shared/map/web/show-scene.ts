@@ -1,5 +1,5 @@
 import type { GeoJSONSource, Map as WebMap } from 'maplibre-gl';
-import { layerIdOf, type ScenePart } from './scene-part';
+import { layerIdOf, type ScenePart } from '../scene-part';
 
 /** Changes a browser map from one scene to the next, touching only the parts that differ. */
 export function showScene(map: WebMap, shown: readonly ScenePart[], next: readonly ScenePart[]) {

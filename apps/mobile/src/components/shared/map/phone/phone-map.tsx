@@ -3,7 +3,7 @@ import type { Feature } from 'geojson';
 import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/theme/use-palette';
-import { GRID_PART, ground, mapboxStyleOf, outlinePart } from './base-parts';
+import { GRID_PART, ground, mapboxStyleOf, outlinePart } from '../base-parts';
 import {
   CLUSTER_ZOOM_STEP,
   FIT_PADDING_PT,
@@ -13,17 +13,17 @@ import {
   positionOf,
   SITE_ZOOM,
   WORLD,
-} from './camera';
-import { MapCredit, OUTLINE_CREDIT } from './map-credit';
-import type { Focus, SiteMapProps } from './map-props';
-import { REPORTS_PART } from './mark-parts';
+} from '../camera';
+import { MapCredit, OUTLINE_CREDIT } from '../map-credit';
+import type { Focus, SiteMapProps } from '../map-props';
+import { REPORTS_PART } from '../mark-parts';
 import { PhonePart } from './phone-part';
-import { PinMark } from './pin-mark';
-import { tapTarget } from './report-features';
-import { layerIdOf } from './scene-part';
+import { PinMark } from '../pin-mark';
+import { tapTarget } from '../report-features';
+import { layerIdOf } from '../scene-part';
 import { useBaseStyle } from './use-base-style';
-import { useFocus } from './use-focus';
-import { useScene } from './use-scene';
+import { useFocus } from '../use-focus';
+import { useScene } from '../use-scene';
 
 const FONT = 'DIN Pro Medium';
 const GLYPHS = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';

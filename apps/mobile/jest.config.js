@@ -1,0 +1,48 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
+
+const SCRIPTS = '\\.[jt]sx?$';
+
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^lucide-react-native/icons/(.*)$': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+};
+
+/** Class names stay plain props here, since NativeWind's styles are made by Metro. */
+const babelFor = (platform) => [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: [require.resolve('babel-preset-expo')],
+    plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  },
+];
+
+function phoneProject({ watchPlugins, ...preset }, platform) {
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+    transform: { ...preset.transform, [SCRIPTS]: babelFor(platform) },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?expo|@?react-native|@rnmapbox|@shopify|standard-navigation))',
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/fakes/install.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    phoneProject(getIOSPreset(), 'ios'),
+    phoneProject(getAndroidPreset(), 'android'),
+    {
+      displayName: 'plain',
+      rootDir: __dirname,
+      testMatch: ['<rootDir>/{src,test/plain}/**/*.test.ts'],
+      transform: { [SCRIPTS]: babelFor('ios') },
+      moduleNameMapper,
+    },
+  ],
+};

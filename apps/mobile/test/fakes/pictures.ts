@@ -1,0 +1,47 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { File, Paths } from 'expo-file-system';
+
+/** What the manipulator can decode, by address, and how many decoded pictures it holds. */
+export const pictures = { known: new Map(), held: 0, mostContexts: 0, contexts: 0, saved: [] };
+
+export function cachedPicture(width, height, jpegBytes = 2000) {
+  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  file.write('original');
+  pictures.known.set(file.uri, { width, height, jpegBytes });
+  return file.uri;
+}
+
+function imageRef({ width, height, jpegBytes }) {
+  pictures.held++;
+  return {
+    width,
+    height,
+    release: () => pictures.held--,
+    async saveAsync(options) {
+      const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+      file.write(new Uint8Array(randomBytes(jpegBytes)));
+      pictures.saved.push(options);
+      return { uri: file.uri, width, height };
+    },
+  };
+}
+
+function manipulate(uri) {
+  let picture = pictures.known.get(uri);
+  pictures.mostContexts = Math.max(pictures.mostContexts, ++pictures.contexts);
+  const context = {
+    // Like the native one, it takes the size as given, enlarging if asked.
+    resize({ width, height }) {
+      picture = { ...picture, width, height };
+      return context;
+    },
+    async renderAsync() {
+      if (!picture) throw new Error(`Could not load the image: ${uri}`);
+      return imageRef(picture);
+    },
+    release: () => pictures.contexts--,
+  };
+  return context;
+}
+
+export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };

@@ -1,0 +1,97 @@
+import '@rnmapbox/maps/setup-jest';
+import { layerSourceOf } from '@landslide/domain';
+import { act, render, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { SiteMap } from '@/components/shared/map/site-map';
+
+// The library's own JavaScript runs, so what is checked is what its native views would be given.
+jest.useFakeTimers();
+
+const SITE = { lat: 22.336, lng: 103.844 };
+const REPORTS = { pins: [{ id: 'r1', ...SITE, type: 'crack', urgency: 'high' }], cells: [] };
+const point = (coordinates, properties = {}) => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates },
+  properties,
+});
+
+const natives = (type) => screen.UNSAFE_root.findAll((node) => node.type === `RNMBX${type}`);
+const native = (type, id) => natives(type).find(({ props }) => !id || props.id === id)?.props;
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const mapEvent = (type, payload = {}) =>
+  act(() => native('MapView').onMapChange({ nativeEvent: { type, payload } }));
+
+/** The library mounts its native view once it has a size. */
+const layOut = () =>
+  act(() =>
+    screen.UNSAFE_root.findAll(({ props }) => props.onLayout).forEach(({ props }) =>
+      props.onLayout({ nativeEvent: { layout: { width: 360, height: 240 } } }),
+    ),
+  );
+
+async function show(props) {
+  render(<SiteMap label="Site" {...props} />);
+  await pass(0);
+  await layOut();
+}
+
+test('the token is set and telemetry is off before the map opens on its focus', async () => {
+  await show({ focus: { center: SITE } });
+  expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.test');
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  expect(native('MapView')).toMatchObject({ attributionEnabled: true, logoEnabled: true });
+  const { centerCoordinate, zoom } = native('Camera').defaultStop;
+  expect([JSON.parse(centerCoordinate).geometry.coordinates, zoom]).toEqual([[103.844, 22.336], 15]);
+});
+
+test("when Mapbox's style does not come, the pins are drawn on the bundled outline", async () => {
+  await show({ reports: REPORTS });
+  await pass(4000);
+  await layOut();
+  expect(JSON.parse(native('MapView').styleURL).sources).toEqual({});
+  expect(JSON.parse(native('ShapeSource', 'outline').shape).features.length).toBeGreaterThan(1000);
+  expect(JSON.parse(native('ShapeSource', 'reports').shape).features).toHaveLength(1);
+  expect(screen.getByText('Natural Earth')).toBeOnTheScreen();
+});
+
+test("once Mapbox's style has loaded, a failing layer does not replace it, and lies under the pins", async () => {
+  const source = layerSourceOf('https://gis.example.org/wms?layers=hazard');
+  await show({ reports: REPORTS, layers: [{ id: 'hazard', source }] });
+  await mapEvent('DidFinishLoadingStyle');
+  await mapEvent('DidFailLoadingMap');
+  await pass(4000);
+
+  expect(native('MapView').styleURL).toBe('mapbox://styles/mapbox/outdoors-v12');
+  expect(native('RasterSource')).toMatchObject({ tileUrlTemplates: [source.tiles], tileSize: 256 });
+  expect(native('RasterLayer').belowLayerID).toBe(natives('LineLayer')[0].props.id);
+});
+
+test('a tap or a drag places the pin, at a longitude that a report may have', async () => {
+  const onPinMove = jest.fn();
+  await show({ pin: SITE, onPinMove });
+  native('MapView').onPress({ nativeEvent: { payload: point([181.5, 10]) } });
+  native('PointAnnotation').onMapboxPointAnnotationDragEnd({
+    nativeEvent: { payload: point([103.8450004, 22.337]) },
+  });
+  expect(onPinMove.mock.calls.flat()).toEqual([
+    { lat: 10, lng: -178.5 },
+    { lat: 22.337, lng: 103.845 },
+  ]);
+});
+
+test("a tap on a report's pin opens it, and one on a group does not", async () => {
+  const onReportPress = jest.fn();
+  await show({ reports: REPORTS, onReportPress });
+  const { shape, onMapboxShapeSourcePress } = native('ShapeSource', 'reports');
+  for (const features of [[point([103, 22], { count: 4 })], JSON.parse(shape).features]) {
+    onMapboxShapeSourcePress({ nativeEvent: { payload: { features } } });
+  }
+  expect(onReportPress.mock.calls).toEqual([['r1']]);
+});
+
+test('the view is reported when the map comes to rest, also across the antimeridian', async () => {
+  const onViewChange = jest.fn();
+  await show({ onViewChange });
+  await mapEvent('MapIdle', { properties: { zoom: 6, bounds: { sw: [177, -19], ne: [-178, -16] } } });
+  expect(onViewChange).toHaveBeenCalledWith({ west: 177, south: -19, east: 182, north: -16 });
+});

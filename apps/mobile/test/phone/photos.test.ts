@@ -1,0 +1,43 @@
+import { LIMITS } from '@landslide/domain';
+import { File, Paths } from 'expo-file-system';
+import { preparePhoto } from '@/lib/photos/prepare-photo';
+import { empty } from '../fakes/folders';
+import { cachedPicture, pictures } from '../fakes/pictures';
+
+const prepare = (uri) => preparePhoto({ uri, source: 'camera', takenAt: null });
+
+beforeEach(() => empty(Paths.cache));
+
+test.each([
+  [4032, 3024, 2048, 1536],
+  [3024, 4032, 1536, 2048],
+  [2049, 100, 2048, 100],
+  [640, 480, 640, 480],
+])('a photo of %i by %i is sent at %i by %i, as a JPEG at 0.8', async (wide, high, width, height) => {
+  expect(await prepare(cachedPicture(wide, high))).toMatchObject({ ok: true, photo: { width, height } });
+  expect(pictures.saved.at(-1)).toEqual({ format: 'jpeg', compress: 0.8 });
+});
+
+test('a photo of 5 MB passes, and one byte more does not', async () => {
+  expect((await prepare(cachedPicture(2048, 2048, LIMITS.photoMaxBytes))).ok).toBe(true);
+  expect(await prepare(cachedPicture(2048, 2048, LIMITS.photoMaxBytes + 1))).toEqual({
+    ok: false,
+    problem: 'too_large',
+  });
+});
+
+test('photos are decoded one at a time and released, and a damaged one stops none of the others', async () => {
+  const uris = [cachedPicture(4000, 3000), 'ph://damaged', cachedPicture(4000, 3000)];
+  const results = await Promise.all(uris.map(prepare));
+  expect(results.map(({ ok, problem }) => problem ?? ok)).toEqual([true, 'damaged', true]);
+  expect(pictures).toMatchObject({ mostContexts: 1, contexts: 0, held: 0 });
+});
+
+test("the camera's file is deleted afterwards, and a file outside the cache never is", async () => {
+  const original = new File(Paths.document, 'holiday.jpg');
+  original.write('original');
+  pictures.known.set(original.uri, { width: 800, height: 600, jpegBytes: 10 });
+  await Promise.all([prepare(original.uri), prepare(cachedPicture(800, 600))]);
+  expect(Paths.cache.list()).toEqual([]);
+  expect(original.exists).toBe(true);
+});
