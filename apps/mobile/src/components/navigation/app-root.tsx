@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSnapshot } from '@/hooks/use-snapshot';
+import { keepEmergencyContactsFresh } from '@/store/emergency-contacts';
 import { useLanguage, useLanguageStore } from '@/store/language';
 import { persistOptions, queryClient } from '@/store/query-cache';
 import { FONT_FILES } from '@/theme/font-files';
@@ -35,6 +36,8 @@ export function AppRoot() {
   // A browser swaps fonts in as they arrive; a phone would keep the wrong one.
   const fontsSettled = IN_BROWSER || fontsLoaded || fontError !== null;
   const ready = phase !== 'opening' && languageRestored && fontsSettled;
+
+  useEffect(() => keepEmergencyContactsFresh(), []);
 
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();

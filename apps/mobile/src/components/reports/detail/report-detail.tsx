@@ -10,7 +10,9 @@ import { useReport } from '@/hooks/use-report';
 import { useUser } from '@/hooks/use-session';
 import { client } from '@/lib/client';
 import { detailMessages } from '@/messages/report-detail';
+import { AssessmentCard } from '../review/assessment-card';
 import { DecisionBar } from '../review/decision-bar';
+import { NearbyCard } from '../review/nearby-card';
 import { AccountCard, ParticularsCard } from './account-cards';
 import { DeliveryCard } from './delivery-card';
 import { Gallery } from './gallery';
@@ -65,6 +67,8 @@ export function ReportDetail({ id }: { id: string }) {
         <ParticularsCard report={report} />
         <WeatherCard weather={report.weather} />
         {report.rain && <RainCard rain={report.rain} />}
+        {reviews && <AssessmentCard report={report} />}
+        {reviews && <NearbyCard report={report} />}
         <HistoryCard events={report.statusEvents} />
       </ScrollView>
       {reviews && <DecisionBar report={report} user={user} />}

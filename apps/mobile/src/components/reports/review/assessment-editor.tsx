@@ -1,0 +1,66 @@
+import type { ReportView } from '@landslide/sync';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field';
+import { Sheet } from '@/components/ui/sheet';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useMessages } from '@/hooks/use-messages';
+import { assessmentMessages } from '@/messages/assessment';
+import { showToast } from '@/store/toast';
+import { AssessmentFields } from './assessment-fields';
+import { readAssessment, valuesOf } from './assessment-values';
+import { putAssessment } from './put-assessment';
+
+/** The form outlives its sheet, so closing it or losing the link loses nothing typed. */
+export function AssessmentEditor({ report }: { report: ReportView }) {
+  const t = useMessages(assessmentMessages);
+  const errorText = useErrorText();
+  const [open, setOpen] = useState(false);
+  const { control, handleSubmit, setError, reset, formState } = useForm({
+    resolver: readAssessment,
+    // Another manager's correction fills in the fields that this one has not touched.
+    values: valuesOf(report.assessment),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { errors, isSubmitting, dirtyFields } = formState;
+
+  const save = handleSubmit(async (findings) => {
+    try {
+      await putAssessment(report, { ...findings, sameAs: report.assessment?.sameAs ?? null });
+    } catch (error) {
+      return setError('root', { message: errorText(error) });
+    }
+    reset((typed) => typed, { keepDirtyValues: false });
+    setOpen(false);
+    showToast({ title: t.saved });
+  });
+  const unsaved = Object.keys(dirtyFields).length > 0;
+
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon={PencilLine}
+        label={unsaved ? t.resume : report.assessment ? t.correct : t.add}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        title={t.title}
+        onClose={() => setOpen(false)}
+        footer={
+          <>
+            <FieldError
+              error={errors.root?.message ?? (Object.keys(errors).length > 0 ? t.mendFields : null)}
+            />
+            <Button label={t.save} busy={isSubmitting} onPress={() => void save()} />
+          </>
+        }
+      >
+        <AssessmentFields control={control} />
+      </Sheet>
+    </>
+  );
+}
