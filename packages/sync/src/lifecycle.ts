@@ -82,7 +82,7 @@ export function createLifecycle(ports: Ports, link: Link, onChange: () => void) 
   return {
     phase: () => phase,
     workspace: () => workspace,
-    signedInWorkspace(): Workspace {
+    signedInWorkspace: (): Workspace => {
       if (!workspace) throw new ApiError({ kind: 'sign_in_required' });
       return workspace;
     },

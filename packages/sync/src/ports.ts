@@ -87,6 +87,6 @@ export interface Ports {
   tabs: Tabs;
   newId(): string;
   /** In lower-case hex. */
-  sha256(bytes: Uint8Array): Promise<string>;
-  onFault(fault: Fault): void;
+  sha256: (bytes: Uint8Array) => Promise<string>;
+  onFault: (fault: Fault) => void;
 }

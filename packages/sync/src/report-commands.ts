@@ -2,6 +2,7 @@ import {
   decisionSchema,
   draftFieldsSchema,
   idSchema,
+  isManager,
   LIMITS,
   listedPhotoSchema,
   needsComment,
@@ -113,8 +114,8 @@ export function createReportCommands(ports: Ports, workspace: () => Workspace) {
     sendWithoutFailedPhotos: (id) => queue(id, (entry) => withoutFailedPhotos(entry, now())),
     dismissNotice: (id) =>
       change(id, (entry) => {
-        const isGoneFromServer = isForgotten(entry) && !entry.isMine && entry.decisions.length === 0;
-        return isGoneFromServer ? blankEntry(entry.id) : { ...entry, notice: null };
+        const isReadable = entry.isMine || (isManager(workspace().context.user()) && !isForgotten(entry));
+        return isReadable || entry.decisions.length > 0 ? { ...entry, notice: null } : blankEntry(entry.id);
       }),
   } satisfies Partial<FieldClient>;
 }

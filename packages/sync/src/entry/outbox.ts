@@ -16,7 +16,8 @@ export const hasWordsToSend = (entry: Entry) =>
 export const hasUnsentWork = (entry: Entry) =>
   entry.unsent !== null || hasWordsToSend(entry) || owedPhotos(entry).length > 0;
 
-export const needsSafetyCopy = (entry: Entry) => entry.draft !== null || hasUnsentWork(entry);
+export const needsSafetyCopy = (entry: Entry) =>
+  entry.draft !== null || entry.notice !== null || hasUnsentWork(entry);
 
 /** What must outlive the key-value store, without the parts that change at every keystroke or piece. */
 export function safetyCopyOf(entry: Entry): string | null {

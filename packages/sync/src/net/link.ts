@@ -24,7 +24,7 @@ export function createLink(clock: Clock, onChange: () => void) {
     roundTripMs: () => roundTripMs,
     wakeCount: () => wakeCount,
 
-    answered(elapsedMs: number): void {
+    answered: (elapsedMs: number): void => {
       roundTripMs = elapsedMs;
       update('online', state === 'offline' ? null : pause);
     },

@@ -43,7 +43,13 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
 
   async function save(before: Slot, entry: Entry): Promise<void> {
     if (entry === before.entry && !before.isUnsaved) return;
-    hold(await saveSlot(shelf, before, entry));
+    try {
+      hold(await saveSlot(shelf, before, entry));
+    } catch (error) {
+      // The safety copy may now differ from the value, so both are written again at the next chance.
+      hold({ ...before, isUnsaved: true });
+      throw error;
+    }
     ports.tabs.announce(shelf.keyOf(entryName(entry.id)));
     onChange();
     const dropped = Object.keys(before.entry.heldPhotos).filter((photoId) => !entry.heldPhotos[photoId]);

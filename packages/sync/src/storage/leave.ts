@@ -1,26 +1,25 @@
 import { blankEntry } from '../entry/entry';
 import type { LaneContext } from '../lanes/lane';
-import { readBookmark, rewound, writeBookmark } from './bookmark';
+import { readBookmark, removeBookmark, rewound, writeBookmark } from './bookmark';
 import { dropCache } from './eviction';
 
-/** The bookmark goes back first, so that a stop halfway cannot leave a gap in the cache. */
-function rewindThen({ ports, shelf }: LaneContext, drop: () => Promise<unknown>): Promise<unknown> {
-  return ports.tabs.exclusively(shelf.keyOf('pull'), async () => {
-    const bookmark = await readBookmark(shelf);
-    if (bookmark) await writeBookmark(shelf, rewound(bookmark));
-    return drop();
-  });
-}
+const betweenPulls = ({ ports, shelf }: LaneContext, work: () => Promise<void>) =>
+  ports.tabs.exclusively(shelf.keyOf('pull'), work);
 
 /** At sign-out, other people's reports leave the device. The person's own stay for their return. */
-export async function forgetOthers(context: LaneContext): Promise<void> {
-  const { entries } = context;
-  if (entries.all().some(({ isMine }) => !isMine)) await rewindThen(context, () => dropCache(entries));
-}
+export const forgetOthers = (context: LaneContext) =>
+  betweenPulls(context, async () => {
+    const { shelf, entries } = context;
+    if (entries.all().every(({ isMine }) => isMine)) return;
+    // The bookmark goes back first, so that a stop halfway cannot leave a gap in the cache.
+    const bookmark = await readBookmark(shelf);
+    if (bookmark) await writeBookmark(shelf, rewound(bookmark));
+    await dropCache(entries);
+  });
 
-export async function forgetEverything(context: LaneContext): Promise<void> {
-  const { entries } = context;
-  await rewindThen(context, () =>
-    Promise.all(entries.all().map(({ id }) => entries.change(id, () => blankEntry(id)))),
-  );
-}
+export const forgetEverything = (context: LaneContext) =>
+  betweenPulls(context, async () => {
+    const { shelf, entries } = context;
+    await removeBookmark(shelf);
+    for (const { id } of entries.all()) await entries.change(id, () => blankEntry(id));
+  });

@@ -22,7 +22,7 @@ export function createSnapshotSource(build: () => Snapshot) {
       snapshot = snapshot && isSame(snapshot, next) ? snapshot : next;
       return snapshot;
     },
-    changed(): void {
+    changed: (): void => {
       isStale = true;
       if (isNotifying) return;
       isNotifying = true;

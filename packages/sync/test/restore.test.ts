@@ -1,0 +1,97 @@
+import { expect, test } from 'vitest';
+import { OFFLINE, ONLINE, ROUTES } from './support/virtual-http';
+import { createWorld, worldWithReport } from './support/world';
+
+const EDIT = { description: 'Changed after the backup was made.' };
+
+test('phones send again what a restored server lacks, and nothing that it has', async () => {
+  const { reporter, manager, id: kept, backend } = await worldWithReport([3000]);
+  const edited = await reporter.file();
+  await reporter.sync();
+  const restore = await backend.backUp();
+  await reporter.edit(edited, EDIT, [await reporter.addPhoto(edited)]);
+  const lost = await reporter.file({}, [3000]);
+  await reporter.sync();
+  await manager.sync();
+  await manager.decide(kept, 'verified', 'Seen on site.');
+  await manager.sync();
+
+  await restore();
+  reporter.device.sent.length = 0;
+  await reporter.sync();
+  await manager.sync();
+  await reporter.sync();
+  const resent = reporter.sentTo(ROUTES.record).map(({ request }) => request.url.split('/').at(-1));
+  expect(resent.sort()).toEqual([edited, lost].sort());
+  const whole = {
+    status: 'submitted',
+    photos: [{ uploadState: 'done' }],
+    delivery: { state: 'delivered' },
+    notice: null,
+  };
+  for (const app of [reporter, manager]) {
+    expect(app.report(edited)).toMatchObject({ ...whole, ...EDIT });
+    expect(app.report(lost)).toMatchObject(whole);
+    expect(app.report(kept).statusEvents.at(-1)).toMatchObject({ to: 'verified', comment: 'Seen on site.' });
+  }
+});
+
+test('a reporter whose account is newer than the backup signs in again and sends everything', async () => {
+  const { newReporter, backend } = await createWorld();
+  const restore = await backend.backUp();
+  const reporter = await newReporter();
+  const formerId = reporter.snapshot.session?.user.id;
+  const id = await reporter.file({}, [3000]);
+  await reporter.sync();
+
+  await restore();
+  await reporter.sync();
+  expect(reporter.snapshot.session?.expired).toBe(true);
+  await reporter.signIn('reporter@example.org');
+  const ownerId = reporter.snapshot.session?.user.id;
+  expect(ownerId).not.toBe(formerId);
+  expect(await backend.report(id)).toMatchObject({ status: 'submitted', ownerId });
+  expect(reporter.report(id)).toMatchObject({ isMine: true, delivery: { state: 'delivered' } });
+});
+
+test('an edit that reaches the restored server before the first pull is not lost', async () => {
+  const { newReporter, backend } = await createWorld();
+  const reporter = await newReporter();
+  const restore = await backend.backUp();
+  const id = await reporter.file({}, [3000]);
+  await reporter.sync();
+  reporter.device.link = OFFLINE;
+  await reporter.edit(id, EDIT, [...reporter.report(id).photos, await reporter.addPhoto(id)]);
+  await reporter.sync();
+
+  await restore();
+  reporter.device.link = ONLINE;
+  await reporter.sync();
+  expect(await backend.report(id)).toMatchObject({ ...EDIT, status: 'submitted', photos: { length: 2 } });
+});
+
+test("a manager's phone forgets a report that the server has lost, and tells of a decision on it", async () => {
+  const { newReporter, newManager, backend } = await createWorld();
+  const [reporter, manager] = [await newReporter(), await newManager()];
+  const restore = await backend.backUp();
+  const [decided] = [await reporter.file(), await reporter.file()];
+  await reporter.sync();
+  reporter.kill();
+  await manager.sync();
+  await manager.decide(decided, 'rejected', 'A puddle.');
+  await manager.sync();
+
+  await restore();
+  await manager.sync();
+  expect(manager.snapshot.reports).toMatchObject([{ id: decided, notice: { comment: 'A puddle.' } }]);
+  await manager.client.dismissNotice(decided);
+  expect(manager.snapshot.reports).toEqual([]);
+});
+
+test('the reports of a deleted account are not sent again under a new account at the same address', async () => {
+  const { reporter, newReporter, clock } = await worldWithReport();
+  await clock.finish((await newReporter()).client.deleteAccount());
+  await reporter.sync();
+  await reporter.signIn('reporter@example.org');
+  expect(reporter.snapshot.reports).toEqual([]);
+});

@@ -1,0 +1,107 @@
+import { canChange, contentOf, DAY_MS, movesOpenTo, URGENCIES, type ListedPhoto } from '@landslide/domain';
+import type { FieldClient, ReportView } from '../../src';
+import type { Surroundings } from '../support/device';
+import { sha256Of } from '../support/node-ports';
+import { sampleContent, sampleForm, samplePhoto } from '../support/samples';
+import { wish, type Ledger } from './ledger';
+import type { Phone } from './phone';
+import { someLink, someStorage } from './trouble';
+
+export interface Turn extends Surroundings {
+  ledger: Ledger;
+  phone: Phone;
+  client: FieldClient;
+  /** Words that appear nowhere else in the run. */
+  text: string;
+}
+
+function pickReport({ client, random }: Turn, isFit: (report: ReportView) => boolean) {
+  return random.pick(client.getSnapshot().reports.filter(isFit));
+}
+
+function pickChangeable(turn: Turn) {
+  const user = turn.client.getSnapshot().session?.user;
+  return user && pickReport(turn, (report) => canChange(user, report));
+}
+
+async function takePhotos(
+  { client, random, ledger }: Turn,
+  id: string,
+  count: number,
+): Promise<ListedPhoto[]> {
+  const photos: ListedPhoto[] = [];
+  while (photos.length < count) {
+    const taken = samplePhoto(random.uuid(), random.pick([2000, 20_000, 50_000]));
+    const photo = await client.keepPhoto(id, taken);
+    ledger.photoHashes.set(photo.id, sha256Of(taken.jpeg));
+    photos.push(photo);
+  }
+  return photos;
+}
+
+async function write(turn: Turn, id: string, earlier: ReportView | null): Promise<void> {
+  const { client, random, ledger, phone, text: description } = turn;
+  const kept = earlier?.photos.filter(() => random.chance(0.7)).slice(0, 4) ?? [];
+  const photos = [...kept, ...(await takePhotos(turn, id, random.between(0, earlier ? 1 : 2)))];
+  await client.autosave(id, sampleForm({ description, photos }));
+
+  const base = earlier ? contentOf(earlier) : sampleContent(phone.device.now());
+  const content = { ...base, description, urgency: random.pick(URGENCIES) ?? 'low' };
+  const writing = {
+    device: phone.name,
+    isConfirmed: false,
+    description,
+    photoIds: photos.map((photo) => photo.id),
+  };
+  await wish(ledger.of(id, phone.email).writings, writing, client.submit(id, content, photos));
+}
+
+export const ACTIONS = {
+  file: (turn: Turn) => write(turn, turn.random.uuid(), null),
+  async edit(turn: Turn) {
+    const report = pickChangeable(turn);
+    if (report) await write(turn, report.id, report);
+  },
+  async withdraw(turn: Turn) {
+    const report = pickChangeable(turn);
+    if (!report) return;
+    const withdrawal = { device: turn.phone.name, isConfirmed: false };
+    await wish(turn.ledger.of(report.id).withdrawals, withdrawal, turn.client.withdraw(report.id));
+  },
+  async decide(turn: Turn) {
+    const { client, random, ledger, phone, text: comment } = turn;
+    const user = client.getSnapshot().session?.user;
+    const report = user && pickReport(turn, (shown) => movesOpenTo(user, shown).length > 0);
+    const to = report && random.pick(movesOpenTo(user, report));
+    if (!to) return;
+    const command = client.decide(report.id, { to, comment, seenUpdatedAt: report.updatedAt });
+    await wish(ledger.of(report.id).rulings, { device: phone.name, isConfirmed: false, comment }, command);
+  },
+  sync: ({ client }: Turn) => client.syncNow(),
+  signOut: ({ client }: Turn) => client.signOut(),
+  crash: ({ phone }: Turn) => phone.crash(),
+  wipeStore({ phone }: Turn) {
+    phone.crash();
+    phone.device.disk.values.clear();
+  },
+  changeLink({ phone, random }: Turn) {
+    phone.device.link = someLink(random);
+  },
+  changeStorage(turn: Turn) {
+    turn.phone.device.storage = someStorage(turn, turn.phone.crash);
+  },
+  setClock({ phone, random }: Turn) {
+    phone.device.clockErrorMs = random.pick([-DAY_MS / 3, -20_000, 0, 20_000, DAY_MS / 3]) ?? 0;
+  },
+};
+export type ActionName = keyof typeof ACTIONS;
+
+const weighted = (weights: Partial<Record<ActionName, number>>) =>
+  Object.entries(weights).flatMap(([name, weight]) => Array<ActionName>(weight).fill(name as ActionName));
+
+const ANYONE = { sync: 3, signOut: 1, crash: 1, wipeStore: 1, changeLink: 4, changeStorage: 1, setClock: 1 };
+
+export const HABITS = {
+  reporter: weighted({ ...ANYONE, file: 7, edit: 12, withdraw: 2 }),
+  manager: weighted({ ...ANYONE, sync: 6, decide: 12 }),
+};

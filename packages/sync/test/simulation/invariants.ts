@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { contentOf, isLegalMove, isOpen, type Report } from '@landslide/domain';
+import type { ReportView } from '../../src';
+import type { Backend } from '../support/backend';
+import { sha256Of } from '../support/node-ports';
+import type { Ledger, ReportWishes } from './ledger';
+import type { Phone } from './phone';
+
+/** Between two devices of one owner the later version wins, so the earlier may be gone. */
+const isContested = ({ writings, withdrawals }: ReportWishes) =>
+  new Set([...writings, ...withdrawals].map(({ device }) => device)).size > 1;
+
+function checkHistory({ id, statusEvents, status }: Report): void {
+  const starts = ['draft', ...statusEvents.map(({ to }) => to)];
+  const isLegal = statusEvents.every(
+    ({ from, to }, index) => from === starts[index] && isLegalMove(from, to),
+  );
+  assert.ok(isLegal && starts.at(-1) === status, `${id} has an illegal history: ${starts.join(' ')}`);
+}
+
+function checkWords(report: Report, wishes: ReportWishes, notices: string): void {
+  const { writings, withdrawals } = wishes;
+  const promised = writings.findLastIndex(({ isConfirmed }) => isConfirmed);
+  const acceptable = writings.slice(isContested(wishes) ? 0 : Math.max(0, promised));
+  const kept = report.lateVersion ?? report;
+  const writing = acceptable.find(({ description }) => description === kept.description);
+  assert.ok(
+    writing ?? acceptable.some(({ description }) => notices.includes(description)),
+    `${report.id} lost its last text`,
+  );
+  if (writing)
+    assert.deepEqual(
+      kept.photos.map(({ id }) => id),
+      writing.photoIds,
+      `${report.id} lists other photos`,
+    );
+
+  const isWithdrawn = report.deleted || kept.deleted;
+  const wasOverruled = isContested(wishes) && report.lateVersion !== null;
+  if (withdrawals.some(({ isConfirmed }) => isConfirmed))
+    assert.ok(
+      isWithdrawn || wasOverruled || notices.includes('too_late'),
+      `${report.id} lost its withdrawal`,
+    );
+  if (withdrawals.length === 0) assert.ok(!isWithdrawn, `${report.id} was withdrawn by no one`);
+}
+
+function checkRulings({ id, statusEvents }: Report, { rulings }: ReportWishes, notices: string): void {
+  for (const { comment, isConfirmed } of rulings) {
+    const applied = statusEvents.filter((event) => event.comment === comment).length;
+    assert.ok(applied <= 1, `${id} has the decision "${comment}" twice`);
+    if (isConfirmed)
+      assert.ok(applied === 1 || notices.includes(comment), `${id} lost the decision "${comment}"`);
+  }
+}
+
+async function checkPhotos(report: Report, ledger: Ledger, backend: Backend): Promise<void> {
+  const wishes = ledger.of(report.id);
+  for (const { id, remoteUrl } of [...report.photos, ...(report.lateVersion?.photos ?? [])]) {
+    if (remoteUrl !== null) {
+      const { bytes } = await (await backend.inspector()).get(remoteUrl);
+      assert.equal(sha256Of(bytes), ledger.photoHashes.get(id), `${report.id} has other bytes for ${id}`);
+      continue;
+    }
+    // The owner removed it, and it stayed listed only because a decision or the other device came between.
+    const since = wishes.writings.slice(wishes.writings.findIndex(({ photoIds }) => photoIds.includes(id)));
+    const wasRemoved = isContested(wishes) && since.some(({ photoIds }) => !photoIds.includes(id));
+    assert.ok(report.deleted || wasRemoved, `${report.id} never got its photo ${id}`);
+  }
+  const isWhole = report.photos.every(({ remoteUrl }) => remoteUrl !== null);
+  assert.ok(!isWhole || report.status !== 'queued', `${report.id} is whole and still queued`);
+}
+
+const agreedPart = (report: Report | ReportView) => ({
+  ...contentOf(report),
+  updatedAt: report.updatedAt,
+  deleted: report.deleted,
+  statusEvents: report.statusEvents,
+  lateVersion: report.lateVersion,
+  photos: report.photos.map(({ id, remoteUrl }) => ({ id, remoteUrl })),
+});
+
+function checkAgreement(phone: Phone, reports: Report[], ledger: Ledger): void {
+  const due = reports.filter((report) =>
+    phone.role === 'manager' ? isOpen(report) : ledger.of(report.id).owner === phone.email,
+  );
+  for (const client of phone.clients()) {
+    const shown = client.getSnapshot().reports;
+    for (const { id } of due)
+      assert.ok(
+        shown.some((view) => view.id === id),
+        `${phone.name} lacks ${id}`,
+      );
+    for (const view of shown) {
+      const report = (phone.role === 'manager' ? reports : due).find(({ id }) => id === view.id);
+      assert.ok(report, `${phone.name} shows ${view.id}, which it should not`);
+      assert.equal(view.delivery.state, 'delivered', `${phone.name} has not delivered ${view.id}`);
+      assert.deepEqual(agreedPart(view), agreedPart(report), `${phone.name} disagrees about ${view.id}`);
+    }
+  }
+}
+
+/** Throws at the first promise that the healed world has not kept. */
+export async function checkInvariants(backend: Backend, ledger: Ledger, phones: Phone[]): Promise<Report[]> {
+  const reports = await backend.reports();
+  for (const [id, { writings }] of ledger.reports) {
+    const isPromised = writings.some(({ isConfirmed }) => isConfirmed);
+    assert.ok(!isPromised || reports.some((report) => report.id === id), `${id} was queued and is lost`);
+  }
+  const views = phones.flatMap((phone) => phone.clients().flatMap((client) => client.getSnapshot().reports));
+  for (const report of reports) {
+    const wishes = ledger.reports.get(report.id);
+    assert.ok(wishes, `${report.id} was filed by no one`);
+    const notices = JSON.stringify(views.filter(({ id }) => id === report.id).map(({ notice }) => notice));
+    checkHistory(report);
+    checkWords(report, wishes, notices);
+    checkRulings(report, wishes, notices);
+    await checkPhotos(report, ledger, backend);
+  }
+  for (const phone of phones) checkAgreement(phone, reports, ledger);
+  return reports;
+}

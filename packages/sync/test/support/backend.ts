@@ -1,0 +1,104 @@
+import type { PGlite } from '@electric-sql/pglite';
+import type { Report, Role } from '@landslide/domain';
+import { saveAccount } from '../../../../apps/server/src/auth/users';
+import { overPglite, startPglite } from '../../../../apps/server/src/db/embedded';
+import { migrate } from '../../../../apps/server/src/db/migrate';
+import type { PhotoStore } from '../../../../apps/server/src/photos/store';
+import { beginEpoch } from '../../../../apps/server/src/reports/epoch';
+import { memoryStore } from '../../../../apps/server/stand-in/memory-store';
+import { buildTestApp } from '../../../../apps/server/testing/test-app';
+import type { HttpReply, HttpRequest } from '../../src';
+import { encodeRequest } from './multipart';
+
+/** Stands around each SQL statement and photo write that a phone's request causes, to fail it. */
+export type ServerGate = <Result>(step: 'sql' | 'photo', perform: () => Promise<Result>) => Promise<Result>;
+
+const openGate: ServerGate = (_step, perform) => perform();
+
+const forEachTable = (statements: string) => `
+  do $$ declare name text; begin
+    set local session_replication_role = replica;
+    for name in select tablename from pg_tables
+      where schemaname = 'public' and tablename not in ('migrations', 'secrets', 'cursor_epoch')
+    loop ${statements} end loop;
+  end $$`;
+const EMPTY = `execute format('delete from %I', name);`;
+const BACK_UP = `execute format('create table backup.%I as table %I', name, name);`;
+const RESTORE = `${EMPTY} execute format('insert into %I overriding system value table backup.%I', name, name);`;
+
+/** The real server in this process. Building it takes seconds, so it is emptied between uses. */
+async function buildBackend() {
+  const pglite = await startPglite();
+  let now = () => 0;
+  const clock = { now: () => now() };
+  let gate = openGate;
+  let files = memoryStore(clock);
+
+  const query = (text: string, values: unknown[]) =>
+    (text === 'rollback' ? openGate : gate)('sql', () => pglite.query(text, values));
+  const db = overPglite({ query } as PGlite);
+  await migrate(db);
+  const photos: PhotoStore = {
+    put: (key, bytes) => gate('photo', () => files.put(key, bytes)),
+    get: (key) => files.get(key),
+    remove: (key) => files.remove(key),
+    list: () => files.list(),
+  };
+  const env = { LOG_LEVEL: 'silent', REQUESTS_PER_MINUTE: '1000000000' };
+  const server = await buildTestApp(db, { clock, photos, env });
+  const inspector = () => server.signIn('manager', 'inspector@example.org');
+
+  return {
+    ...server,
+    async reset(nowMs: () => number): Promise<void> {
+      await pglite.exec(forEachTable(EMPTY));
+      await pglite.exec('vacuum reports, photo_pieces');
+      [now, files, server.mails.length] = [nowMs, memoryStore(clock), 0];
+    },
+
+    /** Requests come one at a time, so the gate meets this request's steps alone. */
+    async answer(request: HttpRequest, requestGate = openGate): Promise<HttpReply> {
+      gate = requestGate;
+      const reply = await server.app.inject({
+        method: request.method,
+        url: request.url,
+        ...encodeRequest(request),
+      });
+      gate = openGate;
+      return {
+        status: reply.statusCode,
+        retryAfter: reply.headers['retry-after']?.toString() ?? null,
+        text: reply.body,
+      };
+    },
+
+    setRole: (email: string, role: Role) => saveAccount(db, clock, email, { role, isAdmin: false }),
+    endSessions: () => db.deleteFrom('sessions').execute(),
+    inspector,
+    async reports(): Promise<Report[]> {
+      return (await (await inspector()).get('/reports?limit=200')).body.reports;
+    },
+    report: async (id: string) => (await inspector()).read(id),
+    async storedPhotos(): Promise<Buffer[]> {
+      const stored: Buffer[] = [];
+      for await (const { key } of files.list()) stored.push((await files.get(key)) ?? Buffer.alloc(0));
+      return stored;
+    },
+
+    /** Gives the function that takes the database back to this moment, under a new epoch. */
+    async backUp(): Promise<() => Promise<void>> {
+      await pglite.exec(
+        `drop schema if exists backup cascade; create schema backup; ${forEachTable(BACK_UP)}`,
+      );
+      return async () => {
+        await pglite.exec(forEachTable(RESTORE));
+        await db.transaction().execute(beginEpoch);
+      };
+    },
+  };
+}
+
+export type Backend = Awaited<ReturnType<typeof buildBackend>>;
+
+let shared: Promise<Backend> | undefined;
+export const sharedBackend = () => (shared ??= buildBackend());
