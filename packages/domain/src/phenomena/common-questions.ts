@@ -67,7 +67,7 @@ export const VIEWPOINT_QUESTION = oneOf({
   topic: { en: 'Seen', vi: 'Quan sát' },
   answers: [
     { key: 'beside', en: 'Beside it', vi: 'Ngay bên cạnh' },
-    { key: 'distant', en: 'From a distance', vi: 'Từ xa' },
+    { key: 'distant', en: 'From afar', vi: 'Từ xa' },
   ],
 });
 

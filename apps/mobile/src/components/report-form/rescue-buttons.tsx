@@ -4,8 +4,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { FieldError } from '@/components/ui/field';
 import { useMessages } from '@/hooks/use-messages';
+import { useRescueNumber } from '@/hooks/use-rescue-number';
 import { composeSms, dial } from '@/lib/links';
-import { settings } from '@/lib/settings';
 import { reportFormMessages } from '@/messages/report-form';
 import { useLanguage } from '@/store/language';
 import { ButtonRow, RowButton } from './button-row';
@@ -15,7 +15,7 @@ export function RescueButtons() {
   const t = useMessages(reportFormMessages);
   const language = useLanguage();
   const { form } = useFormSession();
-  const phone = settings.emergencyNumber;
+  const phone = useRescueNumber();
   const [opened, setOpened] = useState(true);
 
   const call = () => void dial(phone).then(setOpened);

@@ -1,5 +1,6 @@
 import { isUrgent, suggestUrgency, URGENCIES } from '@landslide/domain';
 import { useController, useWatch } from 'react-hook-form';
+import { URGENCY_ICONS } from '@/components/shared/report-marks';
 import { Callout } from '@/components/ui/callout';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -35,7 +36,12 @@ export function UrgencyPart() {
     <Section ruled title={t.urgency}>
       <Tiles
         label={t.urgency}
-        options={URGENCIES.map((value) => ({ value, label: names[value], tone: URGENCY_TONES[value] }))}
+        options={URGENCIES.map((value) => ({
+          value,
+          label: names[value],
+          tone: URGENCY_TONES[value],
+          icon: URGENCY_ICONS[value],
+        }))}
         value={urgency}
         onChange={field.onChange}
       />
