@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { emailSchema } from '@landslide/domain';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { isLoopback } from './loopback';
 import { StartupError } from './startup-error';
@@ -33,7 +34,7 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 const isEmail = (text: string) => emailSchema.safeParse(text).success;
-const isNetwork = (text: string) => text === 'loopback' || isIP(text.replace(/\/\d{1,3}$/, '')) !== 0;
+const isNetwork = (text: string) => text === 'loopback' || isIP(text) !== 0 || ipaddr.isValidCIDR(text);
 
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { inject, onTestFinished } from 'vitest';
 import { openInMemory } from '../src/db/embedded';
 import { migrate } from '../src/db/migrate';
 import { openPostgres } from '../src/db/postgres';
 import type { Db } from '../src/db/schema';
+import { emptyDatabase } from './empty-database';
 import { createDatabase } from './postgres-cluster';
 
 declare module 'vitest' {
@@ -24,21 +24,11 @@ async function create(): Promise<Db> {
   return db;
 }
 
-async function empty(db: Db): Promise<void> {
-  await sql`
-    do $$ declare name text; begin
-      set local session_replication_role = replica;
-      for name in select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations' loop
-        execute format('delete from %I', name);
-      end loop;
-    end $$`.execute(db);
-}
-
 /** A migrated database with no rows, for the length of one test. */
 export async function testDatabase(): Promise<Db> {
   const db = spare.pop() ?? (await create());
   onTestFinished(async () => {
-    await empty(db);
+    await emptyDatabase(db);
     spare.push(db);
   });
   return db;

@@ -5,6 +5,8 @@ import { buildTestApp, type TestOptions } from './test-app';
 export type { Client } from './client';
 export { postgresUrl, testDatabase } from './database';
 export * from './factories';
+export { scratchFolder } from './scratch-folder';
+export { keysIn } from './stored-files';
 
 /** A fresh server for one test. Pass another's `db` and `photos` for a second process, or a restart. */
 export async function testServer(options: TestOptions = {}) {

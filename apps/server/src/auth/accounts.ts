@@ -1,5 +1,7 @@
 import type { ProfileChange, RoleChange, User } from '@landslide/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
+import { lockManyReports } from '../assessments/lock';
+import type { Clock } from '../clock';
 import type { Context } from '../context';
 import { toJson } from '../db/columns';
 import { takeLock } from '../db/lock';
@@ -18,6 +20,12 @@ async function refuseLosingLastAdmin(trx: Db, email: string): Promise<void> {
     .execute();
   if (admins.length === 1 && admins[0]?.email === email)
     throw new Refusal('last_admin', 'This is the last admin. Make someone else an admin first.');
+}
+
+/** Devices keep the name that they were given until the reports that show it reach them again. */
+async function sendAgain(trx: Db, clock: Clock, showsName: Expression<boolean>): Promise<void> {
+  await lockManyReports(trx);
+  await trx.updateTable('reports').set(changed(clock)).where(showsName).execute();
 }
 
 export function setRights({ db, clock, config }: Context, email: string, rights: RoleChange): Promise<User> {
@@ -42,23 +50,17 @@ export function changeProfile({ db, clock }: Context, user: User, change: Profil
       .where('id', '=', user.id)
       .returningAll()
       .executeTakeFirstOrThrow();
-    // Managers' devices hold the old name until the reports reach them again.
-    if (displayName !== user.displayName)
-      await trx.updateTable('reports').set(changed(clock)).where('owner_id', '=', user.id).execute();
+    if (displayName !== user.displayName) await sendAgain(trx, clock, sql`owner_id = ${user.id}`);
     return toUser(row);
   });
 }
 
-/** The reports stay. Each that showed the name goes out again, so that devices forget it too. */
+/** The person's reports and decisions stay, unnamed. */
 export function deleteAccount({ db, clock }: Context, user: User): Promise<void> {
   return db.transaction().execute(async (trx) => {
     await refuseLosingLastAdmin(trx, user.email);
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
     await trx.deleteFrom('sign_in_codes').where('email', '=', user.email).execute();
-    await trx
-      .updateTable('reports')
-      .set(changed(clock))
-      .where(sql<boolean>`status_events @> ${toJson([{ byUserId: user.id }])}`)
-      .execute();
+    await sendAgain(trx, clock, sql`status_events @> ${toJson([{ byUserId: user.id }])}`);
   });
 }

@@ -14,8 +14,8 @@ export function addGuard(app: App, { db, clock, config }: Context, sessions: Ses
 
   async function identify(request: FastifyRequest, takesKeys: boolean): Promise<Caller | null> {
     const bearer = bearerOf(request);
-    const session = bearer ? await sessions.find(bearer) : null;
-    if (session) return { user: session.user };
+    const user = bearer ? await sessions.userOf(bearer) : null;
+    if (user) return { user };
     const presented = bearer ?? (takesKeys ? looseKeyOf(request) : undefined);
     const key = presented ? await findFeedKey(db, presented) : null;
     return key && { key };

@@ -2,21 +2,22 @@ import { randomUUID } from 'node:crypto';
 import type { Tokens, User } from '@landslide/domain';
 import { instant } from '../clock';
 import type { Context } from '../context';
+import { batched } from '../db/batched';
 import { prepared } from '../db/prepared';
 import { loadSecret } from './secrets';
 import type { UserRow } from './tables';
 import { LIFETIME_MS, TokenSigner } from './tokens';
 import { toUser } from './users';
 
-export interface Session {
-  sessionId: string;
-  user: User;
-}
-
-const userOfSession = prepared<UserRow>(
-  `select users.id, email, display_name, organisation, role, is_admin, created_at
-   from sessions join users on users.id = user_id where sessions.id = $1`,
+const selectUsers = prepared<UserRow & { session_id: string }>(
+  `select sessions.id as session_id, users.id, email, display_name, organisation, role, is_admin, created_at
+   from sessions join users on users.id = user_id where sessions.id = any($1::uuid[])`,
 );
+
+const userOfSession = batched(2, async (db, sessionIds: string[]) => {
+  const users = new Map((await selectUsers(db, [sessionIds])).map((row) => [row.session_id, toUser(row)]));
+  return sessionIds.map((id) => users.get(id) ?? null);
+});
 
 export async function openSessions({ db, clock }: Context) {
   const signer = await TokenSigner.create(await loadSecret(db, 'tokens'), clock);
@@ -28,11 +29,10 @@ export async function openSessions({ db, clock }: Context) {
       return signer.issue(session.id, session.generation);
     },
 
-    async find(accessToken: string): Promise<Session | null> {
+    /** Reads the account afresh, so that a sign-out or a lost role holds from the next request. */
+    async userOf(accessToken: string): Promise<User | null> {
       const claims = await signer.readAccess(accessToken);
-      if (!claims) return null;
-      const [row] = await userOfSession(db, [claims.sessionId]);
-      return row ? { sessionId: claims.sessionId, user: toUser(row) } : null;
+      return claims && userOfSession(db, claims.sessionId);
     },
 
     /** A token works until its successor is used, so a lost reply signs nobody out. */

@@ -1,22 +1,45 @@
+import { readdir, rm, unlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { lock } from 'proper-lockfile';
 import { codeOf } from '../error-code';
 import { StartupError } from '../startup-error';
+import { fateOf, ownHolderName } from './lock-holder';
 
 const STALE_MS = 10_000;
 const RETRY_MS = 250;
+const HOLDER_PREFIX = 'lock.held-by.';
+
+const inUse = (folder: string) => new StartupError(`DATA_DIR ${folder} is in use by another server.`);
+
+/** Where the holder's fate is certain, there is no need to wait and see whether it renews the lock. */
+async function settleWithHolders(folder: string, lockfilePath: string): Promise<void> {
+  for (const note of (await readdir(folder)).filter((name) => name.startsWith(HOLDER_PREFIX))) {
+    const fate = fateOf(note.slice(HOLDER_PREFIX.length));
+    if (fate === 'alive') throw inUse(folder);
+    // Of two servers that start together, only one removes the note, and so only one breaks the lock.
+    const isRemover = await unlink(join(folder, note)).then(
+      () => true,
+      () => false,
+    );
+    if (fate === 'dead' && isRemover) await rm(lockfilePath, { recursive: true, force: true });
+  }
+}
 
 /** Two processes on one embedded database corrupt it. Returns the function that unlocks. */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
-  try {
-    return await lock(folder, {
-      lockfilePath: join(folder, 'lock'),
-      stale: STALE_MS,
-      update: 1000,
-      retries: { retries: (STALE_MS + 2000) / RETRY_MS, factor: 1, minTimeout: RETRY_MS },
-    });
-  } catch (error) {
-    if (codeOf(error) !== 'ELOCKED') throw error;
-    throw new StartupError(`DATA_DIR ${folder} is in use by another server.`);
-  }
+  const lockfilePath = join(folder, 'lock');
+  await settleWithHolders(folder, lockfilePath);
+  const retries = { retries: (STALE_MS + 2000) / RETRY_MS, factor: 1, minTimeout: RETRY_MS };
+  const unlock = await lock(folder, { lockfilePath, stale: STALE_MS, update: 1000, retries }).catch(
+    (error: unknown) => {
+      throw codeOf(error) === 'ELOCKED' ? inUse(folder) : error;
+    },
+  );
+
+  const note = join(folder, HOLDER_PREFIX + ownHolderName());
+  await writeFile(note, '');
+  return async () => {
+    await rm(note, { force: true });
+    await unlock();
+  };
 }

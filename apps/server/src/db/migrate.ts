@@ -30,19 +30,23 @@ const MIGRATIONS: Record<string, Migration> = {
   alerts: alertsMigration,
 };
 
-/** All or nothing, and under a lock, so that servers may start together. */
-export async function migrate(db: Db): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    await takeLock(trx, 'migrations');
-    await sql`create table if not exists migrations (name text primary key)`.execute(trx);
-    const applied = (await trx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-    if (applied.some((name) => !Object.hasOwn(MIGRATIONS, name)))
-      throw new StartupError('The database was written by a newer release. Upgrade this server.');
+/** Applies those of `names` that are missing, under a lock, so that servers may start together. */
+export async function applyMigrations(
+  trx: Db,
+  names: readonly string[] = Object.keys(MIGRATIONS),
+): Promise<void> {
+  await takeLock(trx, 'migrations');
+  await sql`create table if not exists migrations (name text primary key)`.execute(trx);
+  const applied = (await trx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+  if ([...applied, ...names].some((name) => !Object.hasOwn(MIGRATIONS, name)))
+    throw new StartupError('The database was written by a newer release. Upgrade this server.');
 
-    for (const [name, statements] of Object.entries(MIGRATIONS)) {
-      if (applied.includes(name)) continue;
-      for (const statement of statements) await sql.raw(statement).execute(trx);
-      await trx.insertInto('migrations').values({ name }).execute();
-    }
-  });
+  for (const [name, statements] of Object.entries(MIGRATIONS)) {
+    if (applied.includes(name) || !names.includes(name)) continue;
+    for (const statement of statements) await sql.raw(statement).execute(trx);
+    await trx.insertInto('migrations').values({ name }).execute();
+  }
 }
+
+/** Brings the database up to date, wholly or not at all. */
+export const migrate = (db: Db) => db.transaction().execute((trx) => applyMigrations(trx));

@@ -6,7 +6,8 @@ import type { Db } from './schema';
 
 type DatabaseConfig = Pick<Config, 'databaseUrl' | 'databaseConnections' | 'dataDir'>;
 
-async function connect(config: DatabaseConfig): Promise<Db> {
+/** The configured database as it is, with no migration run. */
+export async function connectDatabase(config: DatabaseConfig): Promise<Db> {
   if (config.databaseUrl) return openPostgres(config.databaseUrl, config.databaseConnections);
   // Loaded only when used, which spares a server on PostgreSQL its memory.
   const { openDurable } = await import('./durable');
@@ -16,7 +17,7 @@ async function connect(config: DatabaseConfig): Promise<Db> {
 /** The configured database, migrated. `destroy()` closes it. */
 export function openDatabase(config: DatabaseConfig): Promise<Db> {
   return blaming(config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', async () => {
-    const db = await connect(config);
+    const db = await connectDatabase(config);
     try {
       await migrate(db);
       return db;

@@ -1,20 +1,25 @@
 import { instantSchema } from '@landslide/domain';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { invalidFields } from '../http/refusal';
 import { BEGINNING, formatCursor, formatMark, parseCursor, type Cursor, type Mark } from './cursor';
+import { REPORT_COLUMNS } from './queries';
 import type { ReportRow } from './tables';
 
-export interface ChangeQuery {
+export interface ChangeQuery<Column = keyof ReportRow> {
   /** A cursor, an ISO time, or nothing for the beginning. */
   since?: string | undefined;
   limit: number;
   ownerId?: string | undefined;
+  /** Other rows are passed over. */
+  where?: Expression<SqlBool>;
+  /** All of them if absent. */
+  columns?: readonly Column[];
 }
 
-export interface ChangePage {
-  rows: ReportRow[];
+export interface ChangePage<Row = ReportRow> {
+  rows: Row[];
   cursor: string;
   more: boolean;
 }
@@ -65,7 +70,10 @@ const isIn = ({ below, running }: Mark) =>
  * The reports that changed between two snapshots of the database, each in its latest state. A slow
  * transaction is neither skipped nor waited for: the cursor names it, and its rows come once it commits.
  */
-export async function readChanges(db: Db, { since, limit, ownerId }: ChangeQuery): Promise<ChangePage> {
+export async function readChanges<Column extends keyof ReportRow = keyof ReportRow>(
+  db: Db,
+  { since, limit, ownerId, where, columns }: ChangeQuery<Column>,
+): Promise<ChangePage<Pick<ReportRow, Column>>> {
   const present = await readPresent(db);
   const { epoch } = present;
   const { seen, paging, time } = startOf(since, present);
@@ -73,12 +81,13 @@ export async function readChanges(db: Db, { since, limit, ownerId }: ChangeQuery
 
   let query = db
     .selectFrom('reports')
-    .selectAll()
+    .select(['change_xid', ...new Set<keyof ReportRow>(['id', ...(columns ?? REPORT_COLUMNS)])])
     .where('change_xid', '>=', Math.min(seen.below, ...seen.running))
     .where(sql<boolean>`${isIn(goal)} and not ${isIn(seen)}`);
   if (paging) query = query.where(sql<boolean>`(change_xid, id) > (${paging.xid}, ${paging.id})`);
   if (time) query = query.where('changed_at', '>=', time);
   if (ownerId) query = query.where('owner_id', '=', ownerId);
+  if (where) query = query.where(where);
   const found = await query
     .orderBy('change_xid')
     .orderBy('id')

@@ -1,8 +1,8 @@
 import {
   classify,
   searchTextOf,
+  siteOf,
   type Assessment,
-  type Position,
   type ReportArea,
   type ReportContent,
 } from '@landslide/domain';
@@ -46,11 +46,6 @@ export const versionColumns = (version: StoredVersion) => ({
   search_text: searchTextOf(version),
 });
 
-/** Where it happened: the verifier's position if there is one, and otherwise the reporter's. */
-export function siteOf(reported: Position, assessment: Pick<Assessment, 'lat' | 'lng'> | null): Position {
-  return { lat: assessment?.lat ?? reported.lat, lng: assessment?.lng ?? reported.lng };
-}
-
 export function areaColumns(areas: readonly ReportArea[]) {
   const [first, second] = [1, 2].map((level) => areas.find((area) => area.level === level));
   return {
@@ -64,8 +59,11 @@ export function areaColumns(areas: readonly ReportArea[]) {
 /** The columns that follow from the owner's words together with the verifier's findings. */
 export function derivedColumns(locator: AreaLocator, content: ReportContent, assessment: Assessment | null) {
   const { type, observations } = content;
+  const site = siteOf(content, assessment);
   return {
     kind: classify({ type, observations, assessment }).kind,
-    ...areaColumns(locator.locate(siteOf(content, assessment))),
+    site_lat: site.lat,
+    site_lng: site.lng,
+    ...areaColumns(locator.locate(site)),
   };
 }

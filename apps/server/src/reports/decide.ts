@@ -8,6 +8,7 @@ import {
   type User,
 } from '@landslide/domain';
 import { afterDecision } from '../assessments/after-decision';
+import { lockManyReports } from '../assessments/lock';
 import { instant } from '../clock';
 import type { Context } from '../context';
 import { invalidFields, Refusal } from '../http/refusal';
@@ -18,6 +19,8 @@ import { namedReport } from './wire';
 export function decide(context: Context, manager: User, id: string, decision: Decision): Promise<Report> {
   const { db, clock } = context;
   return db.transaction().execute(async (trx) => {
+    // A decision can change the other reports of its event.
+    await lockManyReports(trx);
     const row = readableBy(manager, await lockReport(trx, id));
     const refuse = async (code: ErrorCode, message: string) =>
       new Refusal(code, message, { report: await namedReport(trx, row, manager) });

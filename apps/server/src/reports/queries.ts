@@ -1,6 +1,7 @@
 import { canRead, type User } from '@landslide/domain';
 import type { Updateable } from 'kysely';
 import type { Clock } from '../clock';
+import { batched } from '../db/batched';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { notFound } from '../http/refusal';
@@ -10,22 +11,23 @@ import type { ReportRow, ReportsTable } from './tables';
 export type ReportPatch = Partial<ReportRow>;
 
 /** Spelled out, since a prepared `select *` breaks in a running server when a migration adds a column. */
-const COLUMNS = [
-  ...(['id', 'owner_id', 'type', 'other_text', 'lat', 'lng', 'accuracy_m', 'location_adjusted'] as const),
-  ...(['place_name', 'event_at', 'urgency', 'description', 'people_affected', 'observations'] as const),
-  ...(['photos', 'lists_photos', 'weather', 'created_at', 'updated_at', 'deleted', 'late_version'] as const),
-  ...(['status', 'status_events', 'confirmed_at', 'assessment', 'event_id', 'search_text', 'kind'] as const),
-  ...(['area1_code', 'area1_name', 'area2_code', 'area2_name', 'rain', 'rain_due_at'] as const),
-  ...(['clock_doubtful', 'received_at', 'changed_at', 'revision'] as const),
-] satisfies (keyof ReportRow)[];
+const COLUMN_LIST = `id, owner_id, type, other_text, lat, lng, accuracy_m, location_adjusted, place_name,
+  event_at, urgency, description, people_affected, observations, photos, lists_photos, weather, created_at,
+  updated_at, deleted, late_version, status, status_events, confirmed_at, assessment, event_id,
+  stands_for_event, event_facts, search_text, kind, site_lat, site_lng, area1_code, area1_name, area2_code,
+  area2_name, rain, rain_due_at, clock_doubtful, received_at, changed_at, revision`;
 
-const select = prepared<ReportRow>(`select ${COLUMNS.join()} from reports where id = $1`);
+export const REPORT_COLUMNS = COLUMN_LIST.split(/,\s+/) as (keyof ReportRow)[];
+
+const select = prepared<ReportRow>(`select ${COLUMN_LIST} from reports where id = $1`);
 const selectLocked = prepared<ReportRow>(
-  `select ${COLUMNS.join()} from reports where id = $1 for no key update`,
+  `select ${COLUMN_LIST} from reports where id = $1 for no key update`,
 );
-const insert = prepared<{ revision: number }>(
-  `insert into reports (${COLUMNS.join()}) values (${COLUMNS.map((_, index) => `$${index + 1}`).join()})
-   on conflict (id) do nothing returning revision`,
+// In the order of their ids, so that two batches with the same reports cannot deadlock.
+const insert = prepared<{ id: string }>(
+  `insert into reports (${COLUMN_LIST})
+   select ${COLUMN_LIST} from jsonb_populate_recordset(null::reports, $1) order by id
+   on conflict (id) do nothing returning id`,
 );
 
 const toParameter = (value: unknown) => (typeof value === 'object' && value ? JSON.stringify(value) : value);
@@ -45,17 +47,13 @@ export function readableBy(reader: User, row: ReportRow | undefined): ReportRow 
   return row;
 }
 
-/** False when the id is taken. */
-export async function insertReport(db: Db, row: ReportRow): Promise<boolean> {
-  return (
-    (
-      await insert(
-        db,
-        COLUMNS.map((column) => toParameter(row[column])),
-      )
-    ).length > 0
-  );
-}
+/** Resolves once the row is committed, or to false if its id is taken. */
+export const insertReport = batched(2, async (db, rows: ReportRow[]) => {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const inserted = await insert(db, [JSON.stringify([...byId.values()])]);
+  const stored = new Set(inserted.map(({ id }) => byId.get(id)));
+  return rows.map((row) => stored.has(row));
+});
 
 /** Writes the patch to a locked row and marks the report changed. An empty patch changes nothing. */
 export async function patchReport(

@@ -1,5 +1,6 @@
 import type {
   Assessment,
+  EventFacts,
   FiledStatus,
   ListedPhoto,
   Observations,
@@ -55,9 +56,15 @@ export interface ReportsTable {
   confirmed_at: string | null;
   assessment: Json<Assessment | null>;
   event_id: string;
+  /** Whether this report is its event's one record in an inventory. */
+  stands_for_event: boolean;
+  event_facts: Json<EventFacts | null>;
 
   search_text: string;
   kind: PhenomenonKind;
+  /** The verifier's position if there is one, and otherwise the reporter's. */
+  site_lat: number;
+  site_lng: number;
   area1_code: string | null;
   area1_name: string | null;
   area2_code: string | null;

@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createLog } from '../log';
+import { Jobs } from './jobs';
+import { LEASE_MS, UNCONTESTED } from './lease';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const newJobs = () => new Jobs(createLog('silent'));
+
+test('A job runs at the start, after each pause and when woken, and goes on after a failure', async () => {
+  const jobs = newJobs();
+  const run = vi.fn().mockRejectedValue(new Error('It failed'));
+  jobs.add({ name: 'job', everyMs: 1000, run });
+  const stop = jobs.start(UNCONTESTED);
+
+  await vi.advanceTimersByTimeAsync(1500);
+  expect(run).toHaveBeenCalledTimes(2);
+  jobs.wake('job');
+  await vi.advanceTimersByTimeAsync(0);
+  expect(run).toHaveBeenCalledTimes(3);
+  await stop();
+  expect(vi.getTimerCount()).toBe(0);
+});
+
+test('Stopping tells a running job, waits for it, and then frees the lease', async () => {
+  const jobs = newJobs();
+  const steps: string[] = [];
+  jobs.add({
+    name: 'job',
+    everyMs: 1000,
+    run: (signal) => once(signal, 'abort').then(() => void steps.push('finished')),
+  });
+  const stop = jobs.start({ ...UNCONTESTED, release: async () => void steps.push('released') });
+  await vi.advanceTimersByTimeAsync(5000);
+  await Promise.all([stop(), vi.advanceTimersByTimeAsync(10)]);
+
+  expect(steps).toEqual(['finished', 'released']);
+});
+
+test('Shared jobs run only while the lease is held, and local ones always', async () => {
+  const jobs = newJobs();
+  const [shared, local, claim] = [vi.fn(), vi.fn(), vi.fn()];
+  jobs.add({ name: 'shared', everyMs: 100, run: shared });
+  jobs.add({ name: 'local', everyMs: 100, run: local, inEveryProcess: true });
+  const stop = jobs.start({ ...UNCONTESTED, claim });
+
+  async function whichRun(answer: () => Promise<boolean>) {
+    claim.mockImplementation(answer);
+    await vi.advanceTimersByTimeAsync(LEASE_MS / 2);
+    for (const job of [shared, local]) job.mockClear();
+    await vi.advanceTimersByTimeAsync(200);
+    return [shared, local].map((job) => job.mock.calls.length > 0);
+  }
+  expect(await whichRun(async () => false)).toEqual([false, true]);
+  expect(await whichRun(async () => true)).toEqual([true, true]);
+  expect(await whichRun(() => Promise.reject(new Error('No database')))).toEqual([false, true]);
+  await stop();
+});

@@ -1,0 +1,96 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { referenceFile } from '../../../../testing/prerequisites';
+import { listPhoto, makePhoto, testServer } from '../../testing';
+import { wholeJpegSize, withoutNotes } from './jpeg';
+
+async function uploaded(file: Buffer) {
+  const owner = await (await testServer()).signIn();
+  const { listed } = listPhoto(file);
+  const { id } = await owner.file({ photos: [listed] });
+  const reply = await owner.upload(id, listed.id, file);
+  return { reply, get: (suffix = '') => owner.get(reply.body.remoteUrl + suffix) };
+}
+
+const sketch = (file: Buffer) => sharp(file).resize(12, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
+
+test('Notes and appended files are stripped from a progressive photo without touching its picture', async () => {
+  const noted = await sharp((await makePhoto()).file)
+    .withExif({ IFD0: { Artist: 'SECRET' } })
+    .withXmp('<x>SECRET</x>')
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const { bytes, headers } = await (await uploaded(Buffer.concat([noted, Buffer.from('SECRET')]))).get();
+
+  expect(bytes.includes('SECRET')).toBe(false);
+  expect(await sharp(bytes).raw().toBuffer()).toEqual(await sharp(noted).raw().toBuffer());
+  expect(headers).toMatchObject({
+    'content-type': 'image/jpeg',
+    'cache-control': expect.stringContaining('private'),
+  });
+});
+
+test('No cut of a JPEG passes as whole, and no damage makes the check throw', async () => {
+  const { file } = await makePhoto();
+  for (let length = 0; length < file.length; length++)
+    expect(wholeJpegSize(file.subarray(0, length))).toBeNull();
+
+  const damage = fc.array(
+    fc.tuple(fc.nat(file.length - 1), fc.constantFrom(0, 2, 0xc0, 0xd9, 0xda, 0xe1, 0xff)),
+  );
+  fc.assert(
+    fc.property(damage, (changes) => {
+      const damaged = Buffer.from(file);
+      for (const [at, value] of changes) damaged[at] = value;
+      if (wholeJpegSize(damaged)) expect(withoutNotes(damaged).length).toBeLessThanOrEqual(file.length);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+describe.skipIf(!referenceFile('photos'))('The reference photos', () => {
+  const read = (name: string) => readFileSync(referenceFile(`photos/${name}.jpg`) ?? '');
+
+  test.each([
+    ['steep-slope', 2448, 3264],
+    ['eroded-slope', 1632, 1224],
+  ])('%s is served without its GPS tags, and has a small thumbnail', async (name, width, height) => {
+    expect((await sharp(read(name)).metadata()).exif).toBeDefined();
+    const { get } = await uploaded(read(name));
+    const [photo, thumbnail] = [
+      await sharp((await get()).bytes).metadata(),
+      await sharp((await get('/thumbnail')).bytes).metadata(),
+    ];
+
+    expect([photo.width, photo.height, photo.exif, photo.xmp, photo.iptc]).toEqual([
+      width,
+      height,
+      undefined,
+      undefined,
+      undefined,
+    ]);
+    expect([Math.max(thumbnail.width, thumbnail.height), thumbnail.exif]).toEqual([400, undefined]);
+  });
+
+  test.each([3, 6, 7])('a photo with orientation %i is served upright, with no EXIF', async (orientation) => {
+    const upright = await sketch(read('orientation/Landscape_1'));
+    const { get } = await uploaded(read(`orientation/Landscape_${orientation}`));
+    const { width, height, exif } = await sharp((await get()).bytes).metadata();
+    expect([width, height, exif]).toEqual([1800, 1200, undefined]);
+
+    for (const view of ['', '/thumbnail']) {
+      const served = await sketch((await get(view)).bytes);
+      const difference =
+        served.reduce((sum, grey, at) => sum + Math.abs(grey - upright[at]), 0) / served.length;
+      expect(difference).toBeLessThan(5);
+    }
+  });
+
+  test('the damaged file is accepted, and what can be decoded of it is shown', async () => {
+    const { reply, get } = await uploaded(read('damaged-file'));
+
+    expect([reply.status, (await get()).status, (await get('/thumbnail')).status]).toEqual([200, 200, 200]);
+  });
+});
