@@ -43,18 +43,16 @@ function Contacts() {
   const t = useMessages(emergencyMessages);
   const { contacts, restored } = useEmergencyContacts();
   if (!restored) return <LoadingView rows={2} />;
-  const national = {
-    id: 'national',
-    category: 'rescue',
-    name: t.national,
-    area: null,
-    phone: settings.emergencyNumber,
-  } as const;
 
   return (
     <>
+      {contacts.length === 0 && (
+        <Card>
+          <ContactRow name={t.national} area={null} phone={settings.emergencyNumber} />
+        </Card>
+      )}
       <ContactGroups
-        contacts={contacts.length > 0 ? contacts : [national]}
+        contacts={contacts}
         renderRow={(contact) => <ContactRow key={contact.id} {...contact} />}
       />
       <SyncLine />

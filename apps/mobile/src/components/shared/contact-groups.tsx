@@ -1,4 +1,4 @@
-import { CONTACT_CATEGORIES, type ContactCategory } from '@landslide/domain';
+import { CONTACT_CATEGORIES, type ContactCategory, type EmergencyContact } from '@landslide/domain';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -16,20 +16,20 @@ export const CATEGORY_ICONS: Record<ContactCategory, IconType> = {
   other: BookUser,
 };
 
-interface Props<Contact> {
+interface Props {
   /** In the server's order. */
-  contacts: readonly Contact[];
-  renderRow: (contact: Contact) => ReactElement;
+  contacts: readonly EmergencyContact[];
+  renderRow: (contact: EmergencyContact) => ReactElement;
 }
 
-export function ContactGroups<Contact extends { category: ContactCategory }>(props: Props<Contact>) {
+export function ContactGroups({ contacts, renderRow }: Props) {
   const { categories } = useMessages(emergencyMessages);
   return CONTACT_CATEGORIES.map((category) => {
-    const members = props.contacts.filter((contact) => contact.category === category);
+    const members = contacts.filter((contact) => contact.category === category);
     return (
       members.length > 0 && (
         <RowGroup key={category} title={categories[category]} icon={CATEGORY_ICONS[category]}>
-          {members.map(props.renderRow)}
+          {members.map(renderRow)}
         </RowGroup>
       )
     );

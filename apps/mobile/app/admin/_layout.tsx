@@ -1,0 +1,1 @@
+export { AdminStack as default } from '@/components/admin/admin-stack';

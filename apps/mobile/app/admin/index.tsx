@@ -1,0 +1,1 @@
+export { LazyAdminScreen as default } from '@/components/admin/lazy-admin-screen';

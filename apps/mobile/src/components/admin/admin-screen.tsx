@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ComponentType } from 'react';
+import { Row, RowGroup } from '@/components/ui/row-group';
+import { Screen } from '@/components/ui/screen';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useMessages } from '@/hooks/use-messages';
+import { adminMessages } from '@/messages/admin';
+import { BoundariesPage } from './boundaries/boundaries-page';
+import { ContactsPage } from './contacts/contacts-page';
+import { KeysPage } from './feeds/keys-page';
+import { WebhooksPage } from './feeds/webhooks-page';
+import { LayersPage } from './layers/layers-page';
+import { PAGE_ICONS, type PageName } from './parts/page-icons';
+import { PeoplePage } from './people/people-page';
+import { WebsitePage } from './website-page';
+
+const PAGES: Record<PageName, ComponentType> = {
+  contacts: ContactsPage,
+  layers: LayersPage,
+  website: WebsitePage,
+  people: PeoplePage,
+  keys: KeysPage,
+  webhooks: WebhooksPage,
+  boundaries: BoundariesPage,
+};
+
+const isPage = (name: string): name is PageName => Object.hasOwn(PAGES, name);
+
+function AdminMenu() {
+  const t = useMessages(adminMessages);
+  const goBack = useGoBack('/settings');
+  const row = (page: PageName) => (
+    <Row
+      key={page}
+      icon={PAGE_ICONS[page]}
+      label={t.pages[page].title}
+      hint={t.pages[page].about}
+      onPress={() => router.navigate(`/admin/${page}`)}
+    />
+  );
+
+  return (
+    <Screen title={t.title} leading="back" onLeave={goBack}>
+      <RowGroup title={t.groups.app}>
+        {(['contacts', 'layers', 'website', 'people'] as const).map(row)}
+      </RowGroup>
+      <RowGroup title={t.groups.feeds}>{(['boundaries', 'keys', 'webhooks'] as const).map(row)}</RowGroup>
+    </Screen>
+  );
+}
+
+/** One entry for every page, so that Admin is fetched in one piece and none of it at start-up. */
+export function AdminScreen({ page = '' }: { page?: string }) {
+  const Page = isPage(page) ? PAGES[page] : AdminMenu;
+  return <Page />;
+}

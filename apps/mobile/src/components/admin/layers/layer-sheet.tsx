@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { layerInputSchema, savedLayerSchema, type LayerInput, type MapLayer } from '@landslide/domain';
+import { useForm } from 'react-hook-form';
+import { FormSheet } from '@/components/shared/form-sheet';
+import { FormField } from '@/components/ui/form-field';
+import { MAP_LAYERS_KEY } from '@/hooks/use-map-layers';
+import { useMessages } from '@/hooks/use-messages';
+import { adminMessages } from '@/messages/admin';
+import { layerMessages } from '@/messages/admin-directory';
+import { commonMessages } from '@/messages/common';
+import { ADDRESS_INPUT } from '../parts/address-input';
+import { SwitchField } from '../parts/switch-field';
+import { deleting, savingTo, write } from '../parts/writes';
+
+const PATH = '/map-layers';
+
+interface Props {
+  layer: MapLayer | null;
+  onSaved: (layer: MapLayer & { isUnchecked: boolean }) => void;
+  onClose: () => void;
+}
+
+export function LayerSheet({ layer, onSaved, onClose }: Props) {
+  const t = useMessages(layerMessages);
+  const common = useMessages(commonMessages);
+  const { deleteQuestion } = useMessages(adminMessages);
+  const form = useForm({
+    resolver: zodResolver(layerInputSchema),
+    defaultValues: layer ?? { title: '', serviceUrl: '', visibleByDefault: false },
+  });
+
+  const save = (body: LayerInput) =>
+    write({ ...savingTo(PATH, layer?.id), body, reply: savedLayerSchema }, MAP_LAYERS_KEY).then(onSaved);
+
+  const removal = layer && {
+    question: { title: deleteQuestion(layer.title), message: t.deleteDetail, confirmLabel: common.delete },
+    remove: () => write(deleting(PATH, layer.id), MAP_LAYERS_KEY),
+  };
+
+  return (
+    <FormSheet title={layer ? t.edit : t.add} form={form} onSave={save} removal={removal} onClose={onClose}>
+      <FormField control={form.control} name="title" label={t.title} />
+      <FormField
+        control={form.control}
+        name="serviceUrl"
+        label={t.address}
+        hint={t.addressHint}
+        {...ADDRESS_INPUT}
+      />
+      <SwitchField control={form.control} name="visibleByDefault" label={t.visible} />
+    </FormSheet>
+  );
+}

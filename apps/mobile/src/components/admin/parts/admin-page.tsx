@@ -1,0 +1,43 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { ExpiredSignIn } from '@/components/shared/expired-sign-in';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import type { IconType } from '@/components/ui/icon';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useMessages } from '@/hooks/use-messages';
+import { useOffline } from '@/hooks/use-offline';
+import { adminMessages } from '@/messages/admin';
+import { commonMessages } from '@/messages/common';
+import type { PageName } from './page-icons';
+
+interface Props {
+  page: PageName;
+  action?: { label: string; icon?: IconType; disabled?: boolean; onPress: () => void };
+  children: ReactNode;
+}
+
+export function AdminPage({ page, action, children }: Props) {
+  const t = useMessages(adminMessages);
+  const common = useMessages(commonMessages);
+  const offline = useOffline();
+  const goBack = useGoBack('/admin');
+  const { title, about } = t.pages[page];
+
+  return (
+    <Screen
+      title={title}
+      leading="back"
+      onLeave={goBack}
+      footer={action && <Button icon={Plus} {...action} />}
+    >
+      <Text tone="quiet">{about}.</Text>
+      {offline && <Callout tone="neutral" icon={CloudOff} title={common.offline} message={t.offline} />}
+      <ExpiredSignIn />
+      {children}
+    </Screen>
+  );
+}

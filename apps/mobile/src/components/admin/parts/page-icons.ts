@@ -1,0 +1,19 @@
+import Globe from 'lucide-react-native/icons/globe';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import Layers from 'lucide-react-native/icons/layers';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Users from 'lucide-react-native/icons/users';
+import Webhook from 'lucide-react-native/icons/webhook';
+
+export const PAGE_ICONS = {
+  contacts: PhoneCall,
+  layers: Layers,
+  website: Globe,
+  people: Users,
+  keys: KeyRound,
+  webhooks: Webhook,
+  boundaries: LandPlot,
+};
+
+export type PageName = keyof typeof PAGE_ICONS;

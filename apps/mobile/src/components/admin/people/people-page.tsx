@@ -1,0 +1,53 @@
+import type { User } from '@landslide/domain';
+import { useState } from 'react';
+import { Loaded } from '@/components/shared/loaded';
+import { Row, RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { peopleMessages } from '@/messages/admin-directory';
+import { AdminPage } from '../parts/admin-page';
+import { useManagers } from './managers';
+import { RoleSheet } from './role-sheet';
+
+export function PeoplePage() {
+  const t = useMessages(peopleMessages);
+  const managers = useManagers();
+  const [editing, setEditing] = useState<{ person: User | null }>();
+
+  const group = (title: string, people: User[]) =>
+    people.length > 0 && (
+      <RowGroup title={title}>
+        {people.map((person) => (
+          <Row
+            key={person.id}
+            label={person.displayName}
+            hint={person.email}
+            onPress={() => setEditing({ person })}
+          />
+        ))}
+      </RowGroup>
+    );
+
+  return (
+    <AdminPage page="people" action={{ label: t.add, onPress: () => setEditing({ person: null }) }}>
+      <Loaded from={managers}>
+        {(people) => (
+          <>
+            {group(
+              t.admins,
+              people.filter(({ isAdmin }) => isAdmin),
+            )}
+            {group(
+              t.managers,
+              people.filter(({ isAdmin }) => !isAdmin),
+            )}
+            <Text variant="small" tone="quiet">
+              {t.everyoneElse}
+            </Text>
+          </>
+        )}
+      </Loaded>
+      {editing && <RoleSheet {...editing} onClose={() => setEditing(undefined)} />}
+    </AdminPage>
+  );
+}

@@ -1,0 +1,52 @@
+import { matchesFilters, summarize, type Report, type ReportFilters, type Summary } from '@landslide/domain';
+import type { ReportView } from '@landslide/sync';
+
+export interface Findings {
+  reports: readonly (Report | ReportView)[];
+  summary: Summary;
+  /** How many of them the server has yet to receive. */
+  unsent: number;
+}
+
+const isUnsent = (report: ReportView) => report.receivedAt === null && !report.deleted;
+
+export function findOnDevice(held: readonly ReportView[], filters: ReportFilters): Findings {
+  const reports = held.filter((report) => matchesFilters(report, filters));
+  return { reports, summary: summarize(reports), unsent: reports.filter(isUnsent).length };
+}
+
+function addCounts(counts: Record<string, number>, more: Record<string, number>) {
+  const sums = Object.entries(more).map(([key, count]) => [key, count + (counts[key] ?? 0)] as const);
+  return { ...counts, ...Object.fromEntries(sums) };
+}
+
+/** The server's answer with the person's unsent reports before it, and the device's newer copies in it. */
+export function withDeviceWork(
+  server: { reports: readonly Report[]; summary: Summary },
+  held: readonly ReportView[],
+  filters: ReportFilters,
+): Findings {
+  const listed = new Set(server.reports.map(({ id }) => id));
+  // A report whose acknowledgement was lost is on the server already.
+  const waiting = held.filter((report) => isUnsent(report) && !listed.has(report.id));
+  const { reports, summary, unsent } = findOnDevice(waiting, filters);
+
+  const copies = new Map(held.map((report) => [report.id, report]));
+  const freshest = server.reports.map((report) => {
+    const copy = copies.get(report.id);
+    return copy && copy.revision >= report.revision ? copy : report;
+  });
+
+  return {
+    reports: [...reports, ...freshest],
+    // Only the server gives a report its area, so the area counts stand.
+    summary: {
+      ...server.summary,
+      total: server.summary.total + summary.total,
+      byType: addCounts(server.summary.byType, summary.byType),
+      byUrgency: addCounts(server.summary.byUrgency, summary.byUrgency),
+      byStatus: addCounts(server.summary.byStatus, summary.byStatus),
+    },
+    unsent,
+  };
+}

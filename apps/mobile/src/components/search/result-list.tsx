@@ -1,0 +1,51 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { ReportRow } from '@/components/shared/report-row';
+import { Eyebrow } from '@/components/ui/eyebrow';
+import { EmptyView, ErrorView, LoadingView } from '@/components/ui/states';
+import { useMessages } from '@/hooks/use-messages';
+import { searchMessages } from '@/messages/search';
+import type { Search } from './use-findings';
+
+interface Props {
+  search: Search;
+  filtered: boolean;
+  header?: ReactNode;
+}
+
+function ListEnd({ search: { findings, error, hasMore, retry }, filtered }: Props) {
+  const t = useMessages(searchMessages);
+  if (error) return <ErrorView error={error} onRetry={retry} />;
+  if (!findings || hasMore) return <LoadingView rows={findings ? 1 : 4} />;
+  if (findings.reports.length > 0) return null;
+  return filtered ? (
+    <EmptyView icon={SearchX} title={t.noMatch} message={t.noMatchDetail} />
+  ) : (
+    <EmptyView icon={SearchX} title={t.noReports} message={t.noReportsDetail} />
+  );
+}
+
+export function ResultList({ search, filtered, header }: Props) {
+  const t = useMessages(searchMessages);
+  const reports = search.findings?.reports ?? [];
+
+  return (
+    <FlatList
+      data={reports}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ReportRow report={item} />}
+      windowSize={7}
+      onEndReached={search.loadMore}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: 12, padding: 16 }}
+      ListHeaderComponent={
+        <View className="gap-3">
+          {header}
+          {reports.length > 0 && <Eyebrow title={t.results} />}
+        </View>
+      }
+      ListFooterComponent={<ListEnd search={search} filtered={filtered} />}
+    />
+  );
+}

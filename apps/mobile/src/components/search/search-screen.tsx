@@ -1,0 +1,78 @@
+import { isManager } from '@landslide/domain';
+import Download from 'lucide-react-native/icons/download';
+import { useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { useMessages } from '@/hooks/use-messages';
+import { useUser } from '@/hooks/use-session';
+import { useWide } from '@/hooks/use-wide';
+import { exportMessages, searchMessages } from '@/messages/search';
+import { filtersOf, hasChoices, NO_CHOICES } from './choices';
+import { ExportSheet } from './export-sheet';
+import { FilterBar } from './filter-bar';
+import { ResultList } from './result-list';
+import { SearchNotices } from './search-notices';
+import { SummaryCard } from './summary-card';
+import { useFindings } from './use-findings';
+import { useHere } from './use-here';
+import { useSettled } from './use-settled';
+
+export function SearchScreen() {
+  const t = useMessages(searchMessages);
+  const exportLabel = useMessages(exportMessages).title;
+  const user = useUser();
+  const manages = user !== null && isManager(user);
+  const wide = useWide();
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const [exporting, setExporting] = useState(false);
+
+  const text = useSettled(choices.text);
+  const here = useHere(choices.km !== null);
+  const { position } = here;
+  const filters = useMemo(() => filtersOf({ ...choices, text }, position), [choices, text, position]);
+  const search = useFindings(filters);
+  const { findings } = search;
+  const filtered = hasChoices(choices);
+
+  const controls = (
+    <>
+      <FilterBar choices={choices} onChange={setChoices} />
+      <SearchNotices here={here} inReach={search.inReach} />
+      {findings && findings.reports.length > 0 && (
+        <View aria-busy={search.isStale} className={search.isStale ? 'opacity-50' : 'opacity-100'}>
+          <SummaryCard findings={findings} brief={!wide && text !== ''} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t.title}
+      subtitle={manages ? t.everyone : t.mine}
+      leading="back"
+      scroll={false}
+      wide={wide}
+      actions={
+        manages && <IconButton icon={Download} label={exportLabel} onPress={() => setExporting(true)} />
+      }
+    >
+      <View className="flex-1 flex-row">
+        {wide && (
+          <View className="w-[480px]">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+              {controls}
+            </ScrollView>
+          </View>
+        )}
+        <View className="flex-1">
+          <ResultList search={search} filtered={filtered} header={!wide && controls} />
+        </View>
+      </View>
+      {exporting && (
+        <ExportSheet filters={filtersOf(choices, position)} onClose={() => setExporting(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { isUrgent, URGENCIES } from '@landslide/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useFormats } from '@/hooks/use-formats';
+import { useMessages } from '@/hooks/use-messages';
+import { commonMessages } from '@/messages/common';
+import { searchMessages } from '@/messages/search';
+import { tint } from '@/theme/tint';
+import type { Tone } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
+import { Breakdown } from './breakdown';
+import type { Findings } from './findings';
+
+function FigureTile({ label, count, tone }: { label: string; count: number; tone: Tone }) {
+  const palette = usePalette();
+  const figure = useFormats().number(count);
+  const shownTone = count > 0 ? tone : 'neutral';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${figure}`}
+      className="min-w-[28%] grow overflow-hidden rounded-control border px-2.5 pb-2.5 pt-1.5"
+      style={tint(palette[shownTone])}
+    >
+      <Text variant="title" tone={shownTone}>
+        {figure}
+      </Text>
+      <Text variant="caption">{label}</Text>
+      <View className="absolute inset-x-0 bottom-0 h-[3px]" style={{ backgroundColor: palette[shownTone] }} />
+    </View>
+  );
+}
+
+interface Props {
+  findings: Findings;
+  /** Keeps the breakdown shut until it is asked for, which leaves room for the list. */
+  brief: boolean;
+}
+
+export function SummaryCard({ findings: { summary, unsent }, brief }: Props) {
+  const t = useMessages(searchMessages);
+  const common = useMessages(commonMessages);
+  const [asked, setAsked] = useState<boolean | null>(null);
+  const open = asked ?? !brief;
+  const urgent = URGENCIES.filter(isUrgent).reduce((sum, key) => sum + (summary.byUrgency[key] ?? 0), 0);
+  const notes = [unsent > 0 && t.unsent(unsent), summary.withdrawn > 0 && t.withdrawnApart].filter(Boolean);
+
+  return (
+    <Card role="region" aria-label={t.summary} className="gap-4 p-4">
+      <View className="flex-row flex-wrap gap-2">
+        <FigureTile label={t.total} count={summary.total} tone="green" />
+        <FigureTile label={t.urgent} count={urgent} tone="red" />
+        <FigureTile label={common.withdrawn} count={summary.withdrawn} tone="neutral" />
+      </View>
+      {notes.length > 0 && (
+        <Text variant="small" tone="quiet">
+          {notes.join(' ')}
+        </Text>
+      )}
+      {open && <Breakdown summary={summary} />}
+      {summary.total > 0 && (
+        <Button
+          variant="plain"
+          className="-my-3"
+          icon={open ? ChevronUp : ChevronDown}
+          label={open ? t.hideBreakdown : t.showBreakdown}
+          onPress={() => setAsked(!open)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { filterParams, searchPageSchema, summarySchema, type ReportFilters } from '@landslide/domain';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useSnapshot } from '@/hooks/use-snapshot';
+import { client } from '@/lib/client';
+import { findOnDevice, withDeviceWork } from './findings';
+import { useServerReach } from './use-server-reach';
+
+/** The summary comes with the first page, so that the list and the counts never show different filters. */
+async function fetchPage(query: Record<string, string>, after: string | null) {
+  const [page, summary] = await Promise.all([
+    client.call({
+      path: '/reports/search',
+      query: after ? { ...query, after } : query,
+      reply: searchPageSchema,
+    }),
+    after ? null : client.call({ path: '/reports/summary', query, reply: summarySchema }),
+  ]);
+  return { ...page, summary };
+}
+
+/** Searches the whole database while the server is in reach, and the device's own reports otherwise. */
+export function useFindings(filters: ReportFilters) {
+  const held = useSnapshot(({ reports }) => reports);
+  const inReach = useServerReach();
+  const enabled = useIsFocused() && inReach;
+  const query = filterParams(filters);
+
+  const search = useInfiniteQuery({
+    queryKey: ['search', query],
+    queryFn: ({ pageParam }) => fetchPage(query, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ next }) => next,
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+
+  // This sum moves whenever syncing brings or sends a change, which may have changed the answer.
+  const revisions = held.reduce((sum, report) => sum + (report.receivedAt ? report.revision + 1 : 0), 0);
+  const searchAgain = useEffectEvent(
+    () => enabled && void search.refetch({ cancelRefetch: search.isFetched }),
+  );
+  useEffect(() => void searchAgain(), [revisions]);
+
+  const pages = search.data?.pages;
+  const findings = useMemo(() => {
+    if (!inReach) return findOnDevice(held, filters);
+    const summary = pages?.[0]?.summary;
+    if (!pages || !summary) return null;
+    return withDeviceWork({ reports: pages.flatMap((page) => page.reports), summary }, held, filters);
+  }, [inReach, pages, held, filters]);
+
+  const hasMore = inReach && search.hasNextPage;
+  return {
+    findings,
+    inReach,
+    /** What shows is still the answer to the filters before. */
+    isStale: inReach && search.isPlaceholderData,
+    error: inReach ? search.error : null,
+    hasMore,
+    loadMore: () => hasMore && !search.isFetching && !search.isError && void search.fetchNextPage(),
+    retry: () => (search.isFetchNextPageError ? search.fetchNextPage() : search.refetch()),
+  };
+}
+
+export type Search = ReturnType<typeof useFindings>;

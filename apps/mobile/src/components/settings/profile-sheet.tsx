@@ -1,0 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { profileChangeSchema, type User } from '@landslide/domain';
+import { useForm } from 'react-hook-form';
+import { FormSheet } from '@/components/shared/form-sheet';
+import { FormField } from '@/components/ui/form-field';
+import { useMessages } from '@/hooks/use-messages';
+import { client } from '@/lib/client';
+import { settingsMessages } from '@/messages/settings';
+
+export function ProfileSheet({ user, onClose }: { user: User; onClose: () => void }) {
+  const t = useMessages(settingsMessages);
+  const form = useForm({
+    resolver: zodResolver(profileChangeSchema),
+    defaultValues: { displayName: user.displayName, organisation: user.organisation ?? '' },
+  });
+
+  return (
+    <FormSheet
+      title={t.profile}
+      form={form}
+      onSave={(change) => client.updateProfile(change)}
+      onClose={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t.name}
+        hint={t.nameHint}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField control={form.control} name="organisation" label={t.organisation} hint={t.optional} />
+    </FormSheet>
+  );
+}

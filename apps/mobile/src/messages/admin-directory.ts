@@ -1,0 +1,115 @@
+import { defineMessages } from './define-messages';
+
+export const contactMessages = defineMessages({
+  en: {
+    add: 'Add a contact',
+    edit: 'Edit contact',
+    empty: 'No contacts yet',
+    emptyDetail: (number: string) => `Until you add one, the app offers only ${number}.`,
+    name: 'Name',
+    category: 'Category',
+    phone: 'Phone number',
+    area: 'Area served',
+    areaHint: 'Optional. The first rescue contact with no area is the number on the red call buttons.',
+    order: 'Order',
+    orderHint: 'Optional. Lower numbers come first.',
+    orderInvalid: 'Type a whole number, such as 1.',
+    deleteDetail: 'It leaves each phone at its next sync.',
+  },
+  vi: {
+    add: 'Thêm liên hệ',
+    edit: 'Sửa liên hệ',
+    empty: 'Chưa có liên hệ nào',
+    emptyDetail: (number) => `Khi chưa có liên hệ, ứng dụng chỉ hiện số ${number}.`,
+    name: 'Tên',
+    category: 'Nhóm',
+    phone: 'Số điện thoại',
+    area: 'Địa bàn phụ trách',
+    areaHint: 'Không bắt buộc. Liên hệ cứu nạn đầu tiên không ghi địa bàn là số trên các nút gọi màu đỏ.',
+    order: 'Thứ tự',
+    orderHint: 'Không bắt buộc. Số nhỏ xếp trước.',
+    orderInvalid: 'Hãy nhập số nguyên, ví dụ 1.',
+    deleteDetail: 'Liên hệ sẽ mất khỏi các máy ở lần cập nhật tới.',
+  },
+});
+
+export const layerMessages = defineMessages({
+  en: {
+    add: 'Add a layer',
+    edit: 'Edit layer',
+    empty: 'No layers yet',
+    emptyDetail: 'Add one from your WebGIS, such as slope-hazard zones.',
+    title: 'Title',
+    address: 'Service address',
+    addressHint: 'A WMS address, a tile address with {z}, {x} and {y}, or a GeoJSON file.',
+    visible: 'Shown by default',
+    unchecked: 'Saved, but the service did not answer',
+    uncheckedDetail: (title: string) => `Open the map to see whether “${title}” draws.`,
+    deleteDetail: 'It leaves the map for everyone.',
+  },
+  vi: {
+    add: 'Thêm lớp',
+    edit: 'Sửa lớp',
+    empty: 'Chưa có lớp nào',
+    emptyDetail: 'Hãy thêm một lớp từ WebGIS, ví dụ vùng nguy cơ sạt lở.',
+    title: 'Tên lớp',
+    address: 'Địa chỉ dịch vụ',
+    addressHint: 'Địa chỉ WMS, địa chỉ ô bản đồ có {z}, {x} và {y}, hoặc tệp GeoJSON.',
+    visible: 'Hiện sẵn',
+    unchecked: 'Đã lưu, nhưng dịch vụ không trả lời',
+    uncheckedDetail: (title) => `Hãy mở bản đồ để xem lớp “${title}” có hiện không.`,
+    deleteDetail: 'Lớp sẽ mất khỏi bản đồ của mọi người.',
+  },
+});
+
+export const websiteMessages = defineMessages({
+  en: {
+    edit: 'Change the link',
+    empty: 'No link yet',
+    emptyDetail: 'Set one so that people can read the project’s news.',
+    address: 'Website address',
+    addressHint: 'It starts with https://. Leave it empty for no link.',
+    changedAt: (time: string) => `Changed ${time}`,
+  },
+  vi: {
+    edit: 'Đổi liên kết',
+    empty: 'Chưa có liên kết',
+    emptyDetail: 'Hãy đặt liên kết để mọi người đọc được tin của dự án.',
+    address: 'Địa chỉ trang web',
+    addressHint: 'Bắt đầu bằng https://. Để trống nếu không dùng.',
+    changedAt: (time) => `Đã đổi lúc ${time}`,
+  },
+});
+
+export const peopleMessages = defineMessages({
+  en: {
+    add: 'Add a manager',
+    edit: 'Change role',
+    admins: 'Admins',
+    managers: 'Managers',
+    email: 'E-mail address',
+    emailHint: 'The one that they sign in with. They need not have signed in yet.',
+    role: 'Role',
+    rights: {
+      reporter: 'Files reports, and sees only their own.',
+      manager: 'Sees, verifies and exports all reports.',
+      admin: 'A manager who can also use these Admin pages.',
+    },
+    everyoneElse: 'Everyone else who signs in is a reporter.',
+  },
+  vi: {
+    add: 'Thêm cán bộ quản lý',
+    edit: 'Đổi vai trò',
+    admins: 'Quản trị viên',
+    managers: 'Cán bộ quản lý',
+    email: 'Địa chỉ e-mail',
+    emailHint: 'Địa chỉ họ dùng để đăng nhập. Họ chưa từng đăng nhập cũng được.',
+    role: 'Vai trò',
+    rights: {
+      reporter: 'Gửi báo cáo và chỉ xem được báo cáo của mình.',
+      manager: 'Xem, xác minh và xuất mọi báo cáo.',
+      admin: 'Cán bộ quản lý được dùng thêm các trang Quản trị này.',
+    },
+    everyoneElse: 'Những người khác khi đăng nhập đều là người báo cáo.',
+  },
+});
