@@ -10,7 +10,7 @@ import { boundaries } from './lint/boundaries.js';
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/{test,testing,__mocks__}/**', 'e2e/**'];
 const TYPED_SOURCE = [
   'packages/*/src/**/*.ts',
-  'apps/server/{src,stand-in}/**/*.ts',
+  'apps/server/{src,stand-in,demo}/**/*.ts',
   'apps/mobile/{app,src}/**/*.{ts,tsx}',
 ];
 

@@ -2,3 +2,4 @@ export * from './app-config';
 export * from './contacts';
 export * from './layers';
 export * from './layer-source';
+export * from './webhooks';

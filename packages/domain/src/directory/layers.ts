@@ -17,3 +17,6 @@ export const layerSchema = z.object({
   visibleByDefault: z.boolean(),
 });
 export type MapLayer = z.output<typeof layerSchema>;
+
+/** `isUnchecked` says that the WMS did not answer the server, which so could not tell whether it draws. */
+export const savedLayerSchema = layerSchema.extend({ isUnchecked: z.boolean() });

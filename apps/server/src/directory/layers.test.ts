@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { referenceFile } from '../../../../testing/prerequisites';
+import { testServer } from '../../testing';
+import { httpReceiver } from '../../testing/http-receiver';
+import { offeredLayers } from './wms-capabilities';
+
+const CAPABILITIES = `<WMS_Capabilities><Capability><Layer><CRS>EPSG:4326</CRS>
+  <Layer><CRS>EPSG:3857</CRS><Layer><Name>geo:slope</Name></Layer></Layer>
+  <Layer><Name>geology</Name></Layer>
+</Layer></Capability></WMS_Capabilities>`;
+
+async function save(query, capabilities = CAPABILITIES) {
+  const wms = await httpReceiver((response) => response.end(capabilities));
+  const admin = await (await testServer()).signIn('admin');
+  return admin.post('/map-layers', { title: 'Slope', serviceUrl: `${wms.url}/wms${query}` });
+}
+
+it('lists the layers that an admin keeps', async () => {
+  const server = await testServer();
+  const admin = await server.signIn('admin');
+  const tiles = { title: 'Hazard', serviceUrl: 'https://tiles.example/{z}/{x}/{y}.png' };
+  const { id } = (await admin.post('/map-layers', tiles)).body;
+  const other = (
+    await admin.post('/map-layers', { title: 'Zones', serviceUrl: 'https://gis.example/z.json' })
+  ).body;
+
+  await admin.put(`/map-layers/${id}`, { ...tiles, visibleByDefault: true });
+  await admin.delete(`/map-layers/${other.id}`);
+
+  const reporter = await server.signIn('reporter');
+  expect((await reporter.get('/map-layers')).body).toEqual([{ id, ...tiles, visibleByDefault: true }]);
+});
+
+it('refuses a layer that is not on https', async () => {
+  const admin = await (await testServer()).signIn('admin');
+  const reply = await admin.post('/map-layers', {
+    title: 'Slope',
+    serviceUrl: 'http://tiles.example/{z}/{x}/{y}',
+  });
+  expect(reply.body.fields.serviceUrl).toMatch(/https/);
+});
+
+it.each(['?layers=geo:slope', '?LAYERS=slope'])(
+  'takes the WMS layer %s, which inherits Web Mercator',
+  async (query) => {
+    expect((await save(query)).body).toMatchObject({ title: 'Slope', isUnchecked: false });
+  },
+);
+
+it.each([
+  ['?request=GetCapabilities', /No layer is named.*geo:slope, geology/],
+  ['?layers=roads', /no layer named roads/],
+  ['?layers=geo:slope,geology', /geology is not offered in Web Mercator/],
+])('says why %s cannot be drawn', async (query, reason) => {
+  expect((await save(query)).body.fields.serviceUrl).toMatch(reason);
+});
+
+it('says when an address is no WMS', async () => {
+  expect((await save('?layers=a', '<html>Welcome</html>')).body.message).toMatch(/does not answer as a WMS/);
+});
+
+it('keeps a layer whose service is down, and says that it is unchecked', async () => {
+  const wms = await httpReceiver((response) => response.writeHead(503).end());
+  const admin = await (await testServer()).signIn('admin');
+  const reply = await admin.post('/map-layers', { title: 'Slope', serviceUrl: `${wms.url}/wms?layers=a` });
+  expect(reply.body.isUnchecked).toBe(true);
+});
+
+describe.skipIf(!referenceFile('capabilities'))('real service descriptions', () => {
+  const read = (name) => readFileSync(referenceFile(`capabilities/${name}`), 'utf8');
+
+  it('takes a WMS 1.3.0 layer with Web Mercator', async () => {
+    const capabilities = read('wms_dov_getcapabilities_130.xml');
+    expect((await save(`?layers=${offeredLayers(capabilities)[0].name}`, capabilities)).status).toBe(200);
+  });
+
+  it('refuses a service without Web Mercator, and a WMTS', async () => {
+    expect((await save('?layers=a', read('wms_geoserver-cap.xml'))).body.message).toMatch(/Web Mercator/);
+    expect((await save('?layers=a', read('eosdis-wmts-cap.xml'))).body.message).toMatch(/WMS/);
+  });
+});
