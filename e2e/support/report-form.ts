@@ -4,8 +4,11 @@ import {
   type Language,
   type Observations,
   type PhenomenonType,
+  type Report,
 } from '@landslide/domain';
 import { expect, type Page } from '@playwright/test';
+import { makePhoto } from '../../apps/server/testing/factories';
+import type { Account } from './server';
 
 export const formButton = (page: Page, name: string | RegExp) =>
   page.getByRole('dialog').last().getByRole('button', { name, exact: true });
@@ -89,4 +92,16 @@ export async function fileReport(page: Page, entries?: ReportEntries): Promise<s
   await page.getByText(/^GPS, accurate to/).waitFor();
   await fillReport(page, entries);
   return submitReport(page);
+}
+
+/** Submits, waits for the record to arrive, and gives it as the server holds it. */
+export async function submitAndRead(page: Page, reader: Account): Promise<Report> {
+  const id = await submitReport(page);
+  await expect.poll(async () => (await reader.get(`/reports/${id}`)).body.status).toBe('submitted');
+  return reader.read(id);
+}
+
+export async function smallPhotos(count: number) {
+  const photos = await Promise.all(Array.from({ length: count }, () => makePhoto()));
+  return photos.map(({ file }, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer: file }));
 }

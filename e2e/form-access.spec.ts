@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible, expectNoSidewaysOverflow, setTextSize } from './support/accessibility';
+import { SITE } from './support/device';
+import {
+  chooseType,
+  formButton,
+  keptPhotos,
+  openReportForm,
+  pickPhotos,
+  smallPhotos,
+  tapAnswers,
+} from './support/report-form';
+import { expect, test } from './support/test';
+
+test.use({ geolocation: { ...SITE, accuracy: 250 } });
+
+test('the form has no serious axe finding with its photos, answers, warnings and errors on show', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('reporter');
+  await openReportForm(page);
+  await pickPhotos(page, await smallPhotos(1));
+  await chooseType(page, 'other_instability');
+  await tapAnswers(page, 'other_instability', { sign_ground: ['rockfall', 'bulge'], sign_sound: 'rumbling' });
+  await formButton(page, 'Submit').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(keptPhotos(page)).toHaveCount(1);
+  await expectAccessible(page);
+});
+
+/** Text that is wider than its own box, or a word that had to be broken to fit. */
+const crampedText = (page: Page) =>
+  page
+    .getByRole('dialog')
+    .locator('[dir="auto"]')
+    .evaluateAll((elements) => {
+      const pen = document.createElement('canvas').getContext('2d')!;
+      return elements.flatMap((element) => {
+        pen.font = getComputedStyle(element).font;
+        const words = element.matches('input, textarea') ? [] : element.textContent.split(/\s+/);
+        return words.filter(
+          (word) => pen.measureText(word).width > element.getBoundingClientRect().width + 2,
+        );
+      });
+    });
+
+const WORDINGS = [
+  {
+    language: 'en',
+    locale: 'en-GB',
+    newReport: 'New report',
+    more: '9 more questions',
+    writeIt: 'Write it from my answers',
+    submit: 'Submit',
+    description: 'A road embankment has given way. Road: gone.',
+  },
+  {
+    language: 'vi',
+    locale: 'vi-VN',
+    newReport: 'Báo cáo mới',
+    more: 'Thêm 9 câu hỏi',
+    writeIt: 'Viết từ câu trả lời của tôi',
+    submit: 'Gửi báo cáo',
+    description: 'Taluy đường bị sạt lở. Đường: đứt đường.',
+  },
+] as const;
+
+for (const { language, locale, description, ...t } of WORDINGS) {
+  test.describe(`in ${locale} at 320 px`, () => {
+    test.use({ locale, viewport: { width: 320, height: 568 } });
+
+    test('the form fits and can be filed at normal and at double text size', async ({ page, signIn }) => {
+      const reporter = await signIn('reporter');
+      await page.getByRole('button', { name: t.newReport }).first().click();
+      await chooseType(page, 'embankment_collapse', language);
+      await formButton(page, t.more).click();
+
+      for (const percent of [100, 200]) {
+        await setTextSize(page, percent);
+        await tapAnswers(
+          page,
+          'embankment_collapse',
+          { road_state: percent === 100 ? 'closed' : 'gone' },
+          language,
+        );
+        await expectNoSidewaysOverflow(page);
+        expect(await crampedText(page)).toEqual([]);
+      }
+
+      await formButton(page, t.writeIt).click();
+      await formButton(page, t.submit).click();
+      await expect
+        .poll(async () => (await reporter.get('/reports')).body.reports)
+        .toMatchObject([{ description }]);
+    });
+  });
+}

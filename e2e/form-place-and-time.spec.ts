@@ -1,0 +1,130 @@
+import { DAY_MS } from '@landslide/domain';
+import type { Page } from '@playwright/test';
+import { SITE } from './support/device';
+import {
+  descriptionField,
+  fillReport,
+  formButton,
+  openReportForm,
+  submitAndRead,
+  submitReport,
+} from './support/report-form';
+import { expect, test } from './support/test';
+
+/** A receiver that holds an hour-old 5 m fix, and hands it over if the page accepts one that old. */
+async function fakeReceiver(page: Page) {
+  const receiver = await page.evaluateHandle(() => {
+    const watchers = new Map<number, PositionCallback>();
+    const fix = (latitude: number, accuracy: number, ageMs = 0) =>
+      ({
+        coords: { latitude, longitude: 103.8, accuracy },
+        timestamp: Date.now() - ageMs,
+      }) as GeolocationPosition;
+    let lastId = 0;
+    navigator.geolocation.watchPosition = (watcher, _, options) => {
+      if ((options?.maximumAge ?? 0) >= 3_600_000) setTimeout(watcher, 0, fix(21, 5, 3_600_000));
+      watchers.set(++lastId, watcher);
+      return lastId;
+    };
+    navigator.geolocation.clearWatch = (id) => watchers.delete(id);
+    return (latitude: number, accuracy: number) =>
+      watchers.forEach((watcher) => watcher(fix(latitude, accuracy)));
+  });
+  return (latitude: number, accuracyM: number) =>
+    receiver.evaluate((send, given) => send(...given), [latitude, accuracyM] as const);
+}
+
+test('the best fresh fix wins, low accuracy is flagged, and a pin stays where it was put', async ({
+  page,
+  signIn,
+}) => {
+  const reporter = await signIn('reporter');
+  const sendFix = await fakeReceiver(page);
+  await openReportForm(page);
+  await expect(page.getByText('Finding your position')).toBeVisible();
+
+  await sendFix(22.1, 101);
+  await expect(page.getByText('Low GPS accuracy')).toBeVisible();
+  await sendFix(22.2, 30);
+  await sendFix(22.3, 60);
+  await fillReport(page);
+  await expect(page.getByText('22.20000, 103.80000')).toBeVisible();
+  await expect(page.getByText('GPS, accurate to 30 m')).toBeVisible();
+  await expect(page.getByText('Low GPS accuracy')).toBeHidden();
+
+  await page.getByRole('radio', { name: 'From afar' }).click();
+  await expect(page.getByText('Move the pin to the site itself')).toBeVisible();
+  await formButton(page, 'Type coordinates').click();
+  await page.getByLabel('Latitude').fill('22.25, 103.81');
+  await formButton(page, 'Use these coordinates').click();
+  await sendFix(22.4, 3);
+  expect(await submitAndRead(page, reporter)).toMatchObject({
+    lat: 22.25,
+    lng: 103.81,
+    accuracyM: -1,
+    locationAdjusted: true,
+  });
+});
+
+test('editing the text 10 km from the site, over a year later, changes only the text', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const reporter = await server.signIn('reporter');
+  const longAgo = new Date(Date.now() - 400 * DAY_MS).toISOString();
+  const observations = { flow_state: 'stopped', from_a_newer_app: 'yes' };
+  const filed = await reporter.fileWithPhotos(1, 1, {
+    eventAt: longAgo,
+    createdAt: longAgo,
+    updatedAt: longAgo,
+    observations,
+  });
+  await context.setGeolocation({ ...SITE, latitude: SITE.latitude + 0.09 });
+  await signIn(reporter);
+  await page.goto(`/app/report/${filed.id}/edit`);
+
+  await descriptionField(page).fill('Corrected from the district office');
+  await formButton(page, 'Refresh GPS').click();
+  await expect(page.getByText('Move the report to where you are now?')).toBeVisible();
+  await formButton(page, 'Cancel').click();
+  await submitReport(page);
+
+  const { lat, lng, accuracyM, eventAt, photos } = filed;
+  await expect
+    .poll(() => reporter.read(filed.id))
+    .toMatchObject({
+      description: 'Corrected from the district office',
+      lat,
+      lng,
+      accuracyM,
+      eventAt,
+      photos,
+      observations,
+    });
+});
+
+for (const [timezoneId, offset, time] of [
+  ['Asia/Ho_Chi_Minh', '+07:00', '00:01'],
+  ['Asia/Kathmandu', '+05:45', '00:00'],
+  ['Etc/GMT+8', '-08:00', '23:59'],
+]) {
+  test.describe(`at UTC${offset}`, () => {
+    test.use({ timezoneId });
+
+    test(`an event at ${time} keeps its instant and its local time`, async ({ page, signIn }) => {
+      const reporter = await signIn('reporter');
+      const local = `${new Date(Date.now() - 3 * DAY_MS).toISOString().slice(0, 10)}T${time}`;
+      const eventTime = page.getByLabel('Event time', { exact: true });
+      await openReportForm(page);
+      await fillReport(page);
+      await eventTime.fill(local);
+
+      const { eventAt } = await submitAndRead(page, reporter);
+      expect(eventAt).toBe(new Date(`${local}:00${offset}`).toISOString());
+      await page.getByRole('button', { name: 'Edit' }).click();
+      await expect(eventTime).toHaveValue(local);
+    });
+  });
+}

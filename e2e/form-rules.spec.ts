@@ -1,0 +1,141 @@
+import { HOUR_MS } from '@landslide/domain';
+import type { Page } from '@playwright/test';
+import {
+  descriptionField,
+  fillReport,
+  formButton,
+  keptPhotos,
+  openReportForm,
+  pickPhotos,
+  smallPhotos,
+  submitAndRead,
+  takePhotos,
+} from './support/report-form';
+import { expect, test } from './support/test';
+
+const alertWith = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
+
+test('Acceptance check 3, short description: an inline error appears and nothing is saved', async ({
+  page,
+  signIn,
+}) => {
+  const reporter = await signIn('reporter');
+  await openReportForm(page);
+  await fillReport(page, { description: 'Slide' });
+  await formButton(page, 'Camera').scrollIntoViewIfNeeded();
+  await formButton(page, 'Submit').click();
+
+  await expect(alertWith(page, 'at least 10 characters')).toBeInViewport();
+  await expect(descriptionField(page)).toHaveAttribute('aria-invalid', 'true');
+  await expect(descriptionField(page)).toHaveValue('Slide');
+
+  await formButton(page, 'Close').click();
+  await formButton(page, 'Discard').click();
+  await expect(page.getByRole('link', { name: 'Queued: 0' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeHidden();
+  expect((await reporter.get('/reports')).body.reports).toEqual([]);
+});
+
+test('Acceptance check 4, future event time: Submit is blocked with a time error', async ({
+  page,
+  signIn,
+}) => {
+  const reporter = await signIn('reporter');
+  await openReportForm(page);
+  await fillReport(page);
+  const inAnHourInVietnam = new Date(Date.now() + 8 * HOUR_MS).toISOString().slice(0, 16);
+  await page.getByLabel('Event time', { exact: true }).fill(inAnHourInVietnam);
+  await formButton(page, 'Camera').scrollIntoViewIfNeeded();
+  await formButton(page, 'Submit').click();
+
+  await expect(alertWith(page, '5 minutes in the future')).toBeInViewport();
+  expect((await reporter.get('/reports')).body.reports).toEqual([]);
+
+  await page.getByRole('radio', { name: '3 h ago' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  const { eventAt, createdAt } = await submitAndRead(page, reporter);
+  expect((Date.parse(createdAt) - Date.parse(eventAt)) / HOUR_MS).toBeCloseTo(3, 1);
+});
+
+test('Acceptance check 5, photo limit: the add buttons are disabled and a limit message is shown', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('reporter');
+  await openReportForm(page);
+  await pickPhotos(page, await smallPhotos(7));
+
+  await expect(keptPhotos(page)).toHaveCount(6);
+  await expect(formButton(page, 'Camera')).toBeDisabled();
+  await expect(formButton(page, 'Library')).toBeDisabled();
+  await expect(page.getByText('A report holds at most 6 photos')).toBeVisible();
+
+  await formButton(page, 'Remove photo 2').click();
+  await expect(keptPhotos(page)).toHaveCount(5);
+  await expect(formButton(page, 'Camera')).toBeEnabled();
+});
+
+test.describe('with location and camera denied', () => {
+  test.use({ permissions: [] });
+
+  test('Acceptance check 6, location denied: the form asks for a pin, and submits once it is placed', async ({
+    page,
+    signIn,
+  }) => {
+    const reporter = await signIn('reporter');
+    await openReportForm(page);
+    await expect(page.getByText('Location is not allowed')).toBeVisible();
+    await fillReport(page);
+    await formButton(page, 'Submit').click();
+    await expect(alertWith(page, 'Place the pin on the map')).toBeInViewport();
+
+    await page.getByRole('region', { name: 'Map for placing the pin' }).locator('canvas').click();
+    await expect(page.getByText('Pin placed by hand')).toBeVisible();
+    await expect(page.getByRole('alert')).toBeHidden();
+    expect(await submitAndRead(page, reporter)).toMatchObject({ accuracyM: -1, locationAdjusted: true });
+  });
+
+  test('the library still works, a damaged file is named, and coordinates can be typed', async ({
+    page,
+    signIn,
+  }) => {
+    const reporter = await signIn('reporter');
+    await openReportForm(page);
+    await formButton(page, 'Camera').click();
+    await expect(page.getByText(/The camera is not allowed.*settings/)).toBeVisible();
+    const damaged = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') };
+    await pickPhotos(page, [damaged, ...(await smallPhotos(1))]);
+    await expect(alertWith(page, 'could not be read')).toBeVisible();
+    await fillReport(page);
+
+    await formButton(page, 'Type coordinates').click();
+    await page.getByLabel('Latitude').fill('22,3364');
+    await formButton(page, 'Use these coordinates').click();
+    await expect(alertWith(page, 'both latitude and longitude')).toBeVisible();
+    await page.getByLabel('Longitude').fill('103°51′E');
+    await formButton(page, 'Use these coordinates').click();
+
+    expect(await submitAndRead(page, reporter)).toMatchObject({
+      lat: 22.3364,
+      lng: 103.85,
+      accuracyM: -1,
+      photos: [{ source: 'library' }],
+    });
+  });
+});
+
+test('the camera still works when the library refuses to open', async ({ page, signIn }) => {
+  await signIn('reporter');
+  await openReportForm(page);
+  // A browser has no library permission to deny, so its file chooser is made to refuse.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw new DOMException('Refused', 'NotAllowedError');
+    };
+  });
+  await formButton(page, 'Library').click();
+  await expect(page.getByText('You can still use the camera')).toBeVisible();
+
+  await takePhotos(page, 1);
+  await expect(keptPhotos(page)).toHaveCount(1);
+});
