@@ -1,3 +1,76 @@
+import { isManager, pinsSchema, searchPageSchema, summarySchema } from '@landslide/domain';
+import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { userOf } from '../auth/access';
 import type { Subject } from '../http/subject';
+import { currentCursor } from '../reports/changes';
+import { namedReports } from '../reports/wire';
+import { bboxSchema } from './bbox';
+import { filterQuerySchema, filtersOf } from './filter-query';
+import { allOf, matching } from './matching';
+import { afterParam, readPage } from './page';
+import { readPins } from './pins';
+import { limitParam, optional } from './query-values';
+import { readSummary } from './summary';
 
-export const search: Subject = () => undefined;
+const WORLD = { west: -180, south: -90, east: 180, north: 90 };
+
+const querySchema = filterQuerySchema.extend({
+  mine: optional(z.stringbool('Give true or false.')).describe("Only the caller's own reports"),
+});
+type Asking = Pick<FastifyRequest, 'caller'> & { query: z.output<typeof querySchema> };
+
+export const search: Subject = (app, { db, config: { timeZone } }) => {
+  const config = { access: 'signed-in' } as const;
+
+  function conditionOf(request: Asking) {
+    const user = userOf(request);
+    const ownOnly = !isManager(user) || request.query.mine;
+    return allOf(ownOnly && sql`owner_id = ${user.id}`, matching(filtersOf(request.query, timeZone)));
+  }
+
+  app.get(
+    '/reports/search',
+    {
+      config,
+      schema: {
+        summary: 'The reports that match, newest first: your own, or all for a manager',
+        querystring: querySchema.extend({ limit: limitParam(50, 500), after: optional(afterParam) }),
+        response: { 200: searchPageSchema },
+      },
+    },
+    async (request) => {
+      const condition = conditionOf(request);
+      const cursor = await currentCursor(db);
+      const { rows, next } = await readPage(db, condition, request.query.limit, request.query.after);
+      return { reports: await namedReports(db, rows, userOf(request)), next, cursor };
+    },
+  );
+
+  app.get(
+    '/reports/summary',
+    {
+      config,
+      schema: {
+        summary: 'Counts of the reports that match',
+        querystring: querySchema,
+        response: { 200: summarySchema },
+      },
+    },
+    (request) => readSummary(db, conditionOf(request)),
+  );
+
+  app.get(
+    '/reports/pins',
+    {
+      config,
+      schema: {
+        summary: 'Map pins for the reports that match, or counts by cell when they are many',
+        querystring: querySchema.extend({ bbox: optional(bboxSchema) }),
+        response: { 200: pinsSchema },
+      },
+    },
+    (request) => readPins(db, conditionOf(request), request.query.bbox ?? WORLD),
+  );
+};

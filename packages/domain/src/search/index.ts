@@ -1,4 +1,5 @@
 export * from '../areas';
+export * from '../weather';
 export * from './events';
 export * from './filters';
 export * from './results';

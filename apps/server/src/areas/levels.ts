@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { foldText, type Boundaries } from '@landslide/domain';
+import { instant } from '../clock';
+import type { Context } from '../context';
+import { toJson } from '../db/columns';
+import { takeLock } from '../db/lock';
+import type { Db } from '../db/schema';
+import { invalidFields, notFound } from '../http/refusal';
+import { restartAssignment } from './assign';
+import { areasOf, findFields, type Area } from './fields';
+import type { BoundaryFile } from './read-file';
+import { boxOf, innerPoint } from './shapes';
+
+const AREAS_A_WRITE = 20;
+
+function toRow(level: number, { code, name, polygons }: Area) {
+  const inner = innerPoint(polygons);
+  return {
+    level,
+    code,
+    name,
+    search_text: `${foldText(name)}\n${foldText(code)}`,
+    geometry: toJson({ type: 'MultiPolygon', coordinates: polygons }),
+    ...boxOf(polygons.flat()),
+    inner_lat: inner.lat,
+    inner_lng: inner.lng,
+  };
+}
+
+/** Filters and summaries go by code alone, so one code for two places would add their reports together. */
+async function checkCodes(trx: Db, areas: readonly Area[]): Promise<void> {
+  const others = await trx.selectFrom('areas').select(['level', 'code', 'name']).execute();
+  const names = new Map(areas.map(({ code, name }) => [code, name]));
+  const clash = others.find(({ code, name }) => foldText(names.get(code) ?? name) !== foldText(name));
+  if (!clash) return;
+  throw invalidFields({
+    code: `The code ${clash.code} already stands for ${clash.name} in level ${clash.level}. Choose a field whose codes differ from that level's, or remove that level.`,
+  });
+}
+
+/** False if the level was not loaded. */
+async function dropLevel(trx: Db, level: number): Promise<boolean> {
+  await takeLock(trx, 'boundaries');
+  await trx.deleteFrom('areas').where('level', '=', level).execute();
+  const { numDeletedRows } = await trx
+    .deleteFrom('area_levels')
+    .where('level', '=', level)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+/** All or nothing: a refusal leaves the old boundaries in place. */
+export async function replaceLevel(
+  { db, clock }: Context,
+  level: number,
+  file: BoundaryFile,
+  chosen: { code: string; name: string },
+): Promise<void> {
+  const fields = findFields(file, chosen);
+  const areas = areasOf(file, fields);
+  await db.transaction().execute(async (trx) => {
+    await dropLevel(trx, level);
+    await checkCodes(trx, areas);
+    for (let start = 0; start < areas.length; start += AREAS_A_WRITE) {
+      const rows = areas.slice(start, start + AREAS_A_WRITE).map((area) => toRow(level, area));
+      await trx.insertInto('areas').values(rows).execute();
+    }
+    await trx
+      .insertInto('area_levels')
+      .values({
+        level,
+        upload_id: randomUUID(),
+        areas: areas.length,
+        skipped: file.skipped,
+        code_field: fields.code,
+        name_field: fields.name,
+        uploaded_at: instant(clock),
+      })
+      .execute();
+    await restartAssignment(trx);
+  });
+}
+
+export async function removeLevel(db: Db, level: number): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    if (!(await dropLevel(trx, level))) throw notFound('level of boundaries');
+    await restartAssignment(trx);
+  });
+}
+
+export async function readBoundaries(db: Db): Promise<Boundaries> {
+  const levels = await db
+    .selectFrom('area_levels')
+    .select(['level', 'areas', 'skipped'])
+    .select(['code_field as codeField', 'name_field as nameField', 'uploaded_at as uploadedAt'])
+    .orderBy('level')
+    .execute();
+  const progress = await db
+    .selectFrom('area_assignment')
+    .select(['done', 'total'])
+    .where('is_caught_up', '=', false)
+    .executeTakeFirst();
+  return { levels, progress: progress ?? null };
+}

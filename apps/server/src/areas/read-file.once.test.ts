@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import { area, collection, square } from '../../testing/boundaries';
+import { areasOf, describeFields, findFields } from './fields';
+import { FEATURES_MAX, readBoundaryFile } from './read-file';
+
+const LAO_CAI = area('02', 'Lào Cai', square(103, 22));
+const bytesOf = (file: unknown) => (Buffer.isBuffer(file) ? file : Buffer.from(JSON.stringify(file)));
+
+function read(content: unknown, chosen = { code: 'code', name: 'name' }) {
+  const file = readBoundaryFile(bytesOf(content));
+  return areasOf(file, findFields(file, chosen));
+}
+
+const withRing = (ring: unknown) => collection(area('02', 'Lào Cai', ring as number[][]));
+const withGeometry = (geometry: unknown) => ({ ...LAO_CAI, geometry });
+const withCrs = (name: string) => ({ ...collection(LAO_CAI), crs: { type: 'name', properties: { name } } });
+const nested = (depth: number): unknown =>
+  depth === 0 ? LAO_CAI.geometry : { type: 'GeometryCollection', geometries: [nested(depth - 1)] };
+
+test.each([
+  ['a byte order mark', Buffer.from(`\ufeff${JSON.stringify(collection(LAO_CAI))}`)],
+  ['heights', withRing(square(103, 22).map((point) => [...point, 1500]))],
+  ['a clockwise outline', withRing(square(103, 22).reverse())],
+  ['an open ring', withRing(square(103, 22).slice(0, -1))],
+  ['a null geometry beside it', collection(withGeometry(null), LAO_CAI)],
+  ['a label point beside it', collection(LAO_CAI, withGeometry({ type: 'Point', coordinates: [103, 22] }))],
+  ['a collapsed hole', collection(area('02', 'Lào Cai', square(103, 22), [[103.5, 22.5]]))],
+  ['geometry collections', collection(withGeometry(nested(8)))],
+  ['the crs that QGIS writes', withCrs('urn:ogc:def:crs:OGC:1.3:CRS84')],
+  ['an EPSG crs in degrees', withCrs('urn:ogc:def:crs:EPSG::4326')],
+  ['padded, decomposed text', collection(area('02 ', ' Lào Cai\u0000'.normalize('NFD'), square(103, 22)))],
+  ['one bare feature', LAO_CAI],
+])('A file with %s reads as the clean one does', (_, file) => {
+  expect(read(file)).toEqual([{ code: '02', name: 'Lào Cai', polygons: [[square(103, 22)]] }]);
+});
+
+test.each([
+  ['is empty', Buffer.alloc(0), /empty/],
+  ['is cut short', bytesOf(collection(LAO_CAI)).subarray(0, 90), /not valid JSON/],
+  ['is in a legacy encoding', Buffer.from(JSON.stringify(collection(LAO_CAI)), 'latin1'), /not UTF-8/],
+  ['is TopoJSON', { type: 'Topology' }, /TopoJSON/],
+  ['is a list', [LAO_CAI], /not a GeoJSON FeatureCollection/],
+  ['is projected', withRing(square(500_000, 2_400_000)), /Feature 1 .*projected/],
+  ['names a projection', withCrs('urn:ogc:def:crs:EPSG::32648'), /EPSG::32648.*projected/],
+  ['has latitude first', withRing(square(22, 103)), /Latitude seems to come first/],
+  ['runs past 180°', withRing(square(179.001, 0)), /from -180 to 180/],
+  ['has coordinates as text', withRing([['103', '22']]), /not a pair of numbers/],
+  ['lacks a level of nesting', withRing([103, 22]), /not nested/],
+  ['nests too deep', collection(withGeometry(nested(9))), /more than 8 deep/],
+  ['has no polygons', collection(withGeometry(null)), /no polygons/],
+  ['has too many features', { ...collection(), features: Array(FEATURES_MAX + 1).fill(0) }, /at most 200000/],
+  [
+    'has an area with no code',
+    collection(LAO_CAI, area(null, 'X', square(0, 0))),
+    /Feature 2 has no value in code/,
+  ],
+  ['has an endless name', collection(area('1', 'x'.repeat(201), square(0, 0))), /more than 200/],
+])('A file that %s is refused with the cause', (_, file, cause) => {
+  expect(() => read(file)).toThrow(cause);
+});
+
+test('Numeric codes become text, features with one code become one area, and a name falls back to the code', () => {
+  const file = collection(
+    area(7, null, square(0, 0)),
+    area('7', 'Isle', square(5, 5)),
+    area(0, '', square(9, 9)),
+  );
+  expect(read(file)).toEqual([
+    { code: '7', name: 'Isle', polygons: [[square(0, 0)], [square(5, 5)]] },
+    { code: '0', name: '0', polygons: [[square(9, 9)]] },
+  ]);
+});
+
+test("Fields are found in any letter case, a feature's id is one, and a wrong one is answered with the list", () => {
+  const file = collection({ ...LAO_CAI, id: 'VN-02' });
+  expect(read(file, { code: 'ID', name: 'Name' })).toMatchObject([{ code: 'VN-02', name: 'Lào Cai' }]);
+  expect(() => read(file, { code: 'iso', name: 'name' })).toThrow(
+    'no field iso. Its fields are: id, code, name.',
+  );
+});
+
+test('The fields of a file come with samples and a count of their distinct values', () => {
+  const file = collection(...[1, 2, 3, 4].map((code) => area(code, 'Tân Lập', square(code, 0))));
+  expect(describeFields(readBoundaryFile(bytesOf(file)))).toEqual({
+    features: 4,
+    fields: [
+      { name: 'code', samples: ['1', '2', '3'], distinct: 4 },
+      { name: 'name', samples: ['Tân Lập'], distinct: 1 },
+    ],
+  });
+});

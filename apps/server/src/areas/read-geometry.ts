@@ -1,0 +1,63 @@
+import { Refusal } from '../http/refusal';
+import { signedArea, type Point, type Polygon, type Ring } from './shapes';
+
+/** GIS programs write 180.00000000000006 for the edge of the map. */
+const OVERSHOOT_DEGREES = 1e-6;
+const NESTING_MAX = 8;
+
+export const SAVE_AS_WGS84 = 'Save it as GeoJSON in WGS 84 (EPSG:4326).';
+
+export const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+export const badFile = (cause: string) => new Refusal('invalid_input', cause);
+
+const within = (degrees: number, most: number) => Math.abs(degrees) <= most + OVERSHOOT_DEGREES;
+const clamp = (degrees: number, most: number) => Math.max(-most, Math.min(degrees, most));
+
+function whyOutside(x: number, y: number): string {
+  if (within(x, 90) && within(y, 180))
+    return 'Latitude seems to come first, and GeoJSON has longitude first.';
+  if (within(x, 360) && within(y, 90)) return 'Longitudes must lie from -180 to 180; split shapes at 180°.';
+  return `The file is in projected coordinates, not degrees. ${SAVE_AS_WGS84}`;
+}
+
+/** The polygons of one feature in two dimensions, closed, and wound as RFC 7946 asks. `label` names it. */
+export function readPolygons(geometry: unknown, label: string, depth = 0): Polygon[] {
+  function listOf(value: unknown): unknown[] {
+    if (!Array.isArray(value))
+      throw badFile(`${label} has coordinates that are not nested as its type needs.`);
+    return value;
+  }
+
+  function readPoint(value: unknown): Point {
+    const [x, y] = listOf(value);
+    if (typeof x !== 'number' || typeof y !== 'number')
+      throw badFile(`${label} has a position that is not a pair of numbers.`);
+    if (!within(x, 180) || !within(y, 90))
+      throw badFile(`${label} has the position ${x}, ${y}. ${whyOutside(x, y)}`);
+    return [clamp(x, 180), clamp(y, 90)];
+  }
+
+  function readRing(value: unknown, index: number): Ring {
+    const ring = listOf(value).map(readPoint);
+    const [first, last] = [ring[0], ring.at(-1)];
+    if (first && (first[0] !== last?.[0] || first[1] !== last[1])) ring.push(first);
+    const isOutline = index === 0;
+    return signedArea(ring) > 0 === isOutline ? ring : ring.reverse();
+  }
+
+  // Simplifying a map leaves rings that have collapsed to a line or a point, and enclose nothing.
+  function readPolygon(value: unknown): Polygon[] {
+    const rings = listOf(value).map(readRing);
+    const encloses = (ring: Ring = []) => ring.length >= 4;
+    return encloses(rings[0]) ? [rings.filter(encloses)] : [];
+  }
+
+  if (!isRecord(geometry)) return [];
+  if (geometry.type === 'Polygon') return readPolygon(geometry.coordinates);
+  if (geometry.type === 'MultiPolygon') return listOf(geometry.coordinates).flatMap(readPolygon);
+  if (geometry.type !== 'GeometryCollection') return [];
+  if (depth === NESTING_MAX) throw badFile(`${label} nests collections more than ${NESTING_MAX} deep.`);
+  return listOf(geometry.geometries).flatMap((part) => readPolygons(part, label, depth + 1));
+}

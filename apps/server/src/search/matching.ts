@@ -1,0 +1,33 @@
+import { foldText, type ReportFilters } from '@landslide/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { insideCircle } from './circle';
+
+export type Condition = RawBuilder<boolean>;
+
+/** For a column of folded text. `%`, `_` and `\` in the phrase stand for themselves. */
+export function containsPhrase(column: string, phrase: string): Condition {
+  return sql`${sql.ref(column)} like ${`%${foldText(phrase).replace(/[\\%_]/g, '\\$&')}%`}`;
+}
+
+export function allOf(...conditions: (Condition | false | '' | undefined)[]): Condition {
+  const given = conditions.filter((condition) => typeof condition === 'object');
+  return given.length > 0 ? sql`(${sql.join(given, sql` and `)})` : sql`true`;
+}
+
+function oneOf(column: string, chosen: readonly string[] = []): Condition | false {
+  return chosen.length > 0 && sql`${sql.ref(column)} in (${sql.join([...new Set(chosen)])})`;
+}
+
+/** The domain's `matchesFilters`, as a condition on `reports`. */
+export function matching({ q, type, urgency, status, from, to, near, area }: ReportFilters): Condition {
+  return allOf(
+    oneOf('reports.type', type),
+    oneOf('reports.urgency', urgency),
+    oneOf('reports.status', status),
+    from && sql`reports.event_at >= ${from}`,
+    to && sql`reports.event_at <= ${to}`,
+    area && sql`(reports.area1_code = ${area} or reports.area2_code = ${area})`,
+    near && insideCircle(near, near.km * 1000),
+    q && containsPhrase('reports.search_text', q),
+  );
+}
