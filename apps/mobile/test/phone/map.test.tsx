@@ -6,6 +6,8 @@ import { SiteMap } from '@/components/shared/map/site-map';
 
 // The library's own JavaScript runs, so what is checked is what its native views would be given.
 jest.useFakeTimers();
+// Both platforms have this event, but the library's stand-in lacks it.
+NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
 
 const SITE = { lat: 22.336, lng: 103.844 };
 const REPORTS = { pins: [{ id: 'r1', ...SITE, type: 'crack', urgency: 'high' }], cells: [] };
@@ -44,9 +46,12 @@ test('the token is set and telemetry is off before the map opens on its focus', 
   expect([JSON.parse(centerCoordinate).geometry.coordinates, zoom]).toEqual([[103.844, 22.336], 15]);
 });
 
-test("when Mapbox's style does not come, the pins are drawn on the bundled outline", async () => {
+test.each([
+  ['is slow', () => pass(4000)],
+  ['fails', () => mapEvent('MapLoadingError')],
+])("when Mapbox's style %s, the pins are drawn on the bundled outline", async (_case, happen) => {
   await show({ reports: REPORTS });
-  await pass(4000);
+  await happen();
   await layOut();
   expect(JSON.parse(native('MapView').styleURL).sources).toEqual({});
   expect(JSON.parse(native('ShapeSource', 'outline').shape).features.length).toBeGreaterThan(1000);
@@ -58,7 +63,7 @@ test("once Mapbox's style has loaded, a failing layer does not replace it, and l
   const source = layerSourceOf('https://gis.example.org/wms?layers=hazard');
   await show({ reports: REPORTS, layers: [{ id: 'hazard', source }] });
   await mapEvent('DidFinishLoadingStyle');
-  await mapEvent('DidFailLoadingMap');
+  await mapEvent('MapLoadingError');
   await pass(4000);
 
   expect(native('MapView').styleURL).toBe('mapbox://styles/mapbox/outdoors-v12');

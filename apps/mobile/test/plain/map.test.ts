@@ -18,13 +18,17 @@ const held = (id, changes = {}) =>
   pin(id, { deleted: false, receivedAt: '2026-09-08T00:00:00Z', ...changes });
 const cell = (count, changes = {}) => ({ lat: 22.34, lng: 103.84, count, urgency: 'high', ...changes });
 
-test("the device's newer, unsent and withdrawn reports are laid over the server's pins", () => {
+test("the device's corrected, unsent and withdrawn reports are laid over the server's pins", () => {
   const { pins } = pinsToShow({ pins: [pin('edited'), pin('withdrawn'), pin('other')], cells: [] }, [
-    held('edited', { urgency: 'critical' }),
+    held('edited', { urgency: 'critical', assessment: { lat: 22.5, lng: 104 } }),
     held('withdrawn', { deleted: true }),
     held('unsent', { receivedAt: null }),
   ]);
-  expect(pins).toEqual([pin('edited', { urgency: 'critical' }), pin('other'), pin('unsent')]);
+  expect(pins).toEqual([
+    pin('edited', { urgency: 'critical', lat: 22.5, lng: 104 }),
+    pin('other'),
+    pin('unsent'),
+  ]);
 });
 
 test("a report that the server's cells already count is not shown twice", () => {

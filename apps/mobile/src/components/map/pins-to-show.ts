@@ -1,19 +1,20 @@
-import { type Pin, type Pins, urgencyRank } from '@landslide/domain';
+import { type Pin, type Pins, siteOf, urgencyRank } from '@landslide/domain';
 import type { ReportView } from '@landslide/sync';
 import type { Bounds } from '@/components/shared/map/map-props';
 import { contains } from './bounds';
 
-type HeldReport = Pin & Pick<ReportView, 'deleted' | 'receivedAt'>;
+type HeldReport = Pin & Pick<ReportView, 'deleted' | 'receivedAt' | 'assessment'>;
 
 /** The server's pins with this device's reports laid over them, which may be newer or not yet sent. */
 export function pinsToShow(fromServer: Pins | undefined, held: readonly HeldReport[]): Pins {
   const { pins = [], cells = [] } = fromServer ?? {};
   const byId = new Map(pins.map((pin) => [pin.id, pin]));
-  for (const { id, lat, lng, type, urgency, deleted, receivedAt } of held) {
+  for (const report of held) {
+    const { id, type, urgency, deleted, receivedAt, assessment } = report;
     // Cells already count whatever the server has received.
     const isInACell = cells.length > 0 && receivedAt !== null && !byId.has(id);
     if (deleted) byId.delete(id);
-    else if (!isInACell) byId.set(id, { id, lat, lng, type, urgency });
+    else if (!isInACell) byId.set(id, { id, ...siteOf(report, assessment), type, urgency });
   }
   return { pins: [...byId.values()], cells };
 }

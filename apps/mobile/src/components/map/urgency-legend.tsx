@@ -5,8 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
 import { commonMessages } from '@/messages/common';
 import { mapMessages } from '@/messages/map';
-import { MEDIA } from '@/theme/tokens';
-import { URGENCY_TONES } from '@/theme/tones';
+import { PIN_COLORS } from '@/theme/pin-colors';
 import { usePalette } from '@/theme/use-palette';
 
 export function UrgencyLegend() {
@@ -26,8 +25,8 @@ export function UrgencyLegend() {
                 width: side,
                 height: side,
                 borderWidth: PIN_EDGE_PT,
-                borderColor: MEDIA.ink,
-                backgroundColor: palette[URGENCY_TONES[urgency]],
+                borderColor: palette.ink,
+                backgroundColor: PIN_COLORS[urgency].fill,
               }}
             />
             <Text variant="small">{common.urgency[urgency]}</Text>

@@ -1,12 +1,23 @@
 import type { Position } from '@landslide/domain';
-import type { Focus } from './map-props';
+import type { Focus, SiteMapProps } from './map-props';
 
 export const SITE_ZOOM = 15;
 export const MAX_ZOOM = 19;
 export const FLIGHT_MS = 600;
-export const FIT_PADDING_PT = 72;
 export const CLUSTER_ZOOM_STEP = 2;
 export const WORLD: Focus = { center: { lat: 18, lng: 100 }, zoom: 1 };
+
+export const UNCOVERED = { top: 0, bottom: 0 };
+
+const FIT_MARGIN_PT = 72;
+
+/** Keeps fitted bounds clear of the map's buttons and of whatever covers it. */
+export const fitPadding = ({ top, bottom }: SiteMapProps['covered'] = UNCOVERED) => ({
+  top: top + FIT_MARGIN_PT,
+  bottom: bottom + FIT_MARGIN_PT,
+  left: FIT_MARGIN_PT,
+  right: FIT_MARGIN_PT,
+});
 
 export const lngLatOf = ({ lng, lat }: Position): [number, number] => [lng, lat];
 

@@ -1,9 +1,9 @@
 import { type Position, URGENCIES, type Urgency } from '@landslide/domain';
 import type { FeatureCollection } from 'geojson';
 import type { ExpressionSpecification } from 'maplibre-gl';
+import { PIN_COLORS } from '@/theme/pin-colors';
 import { MEDIA } from '@/theme/tokens';
 import type { Palette } from '@/theme/use-palette';
-import { URGENCY_TONES } from '@/theme/tones';
 import { lngLatOf } from './camera';
 import { PIN_EDGE_PT, PIN_RADIUS_PT } from './pin-sizes';
 import type { ScenePart, SceneSource } from './scene-part';
@@ -12,7 +12,7 @@ export const REPORTS_PART = 'reports';
 
 const COUNT: ExpressionSpecification = ['get', 'count'];
 const IS_GROUP: ExpressionSpecification = ['>', COUNT, 1];
-const EDGE = { 'circle-stroke-color': MEDIA.ink, 'circle-stroke-width': PIN_EDGE_PT };
+const edge = (color: string) => ({ 'circle-stroke-color': color, 'circle-stroke-width': PIN_EDGE_PT });
 
 function byUrgency(valueOf: (urgency: Urgency) => string | number): ExpressionSpecification {
   const [least, ...others] = URGENCIES;
@@ -44,8 +44,8 @@ export function reportParts(data: FeatureCollection, palette: Palette, font: str
           type: 'circle',
           layout: { 'circle-sort-key': ['get', 'rank'] },
           paint: {
-            ...EDGE,
-            'circle-color': byUrgency((urgency) => palette[URGENCY_TONES[urgency]]),
+            ...edge(palette.ink),
+            'circle-color': byUrgency((urgency) => PIN_COLORS[urgency].fill),
             'circle-radius': [
               'case',
               IS_GROUP,
@@ -70,7 +70,7 @@ export function reportParts(data: FeatureCollection, palette: Palette, font: str
             'text-size': 13,
             'text-allow-overlap': true,
           },
-          paint: { 'text-color': palette.onSolid },
+          paint: { 'text-color': byUrgency((urgency) => PIN_COLORS[urgency].ink) },
         },
       ],
     },
@@ -87,7 +87,7 @@ export function myLocationPart(position: Position, { blue }: Palette): ScenePart
     },
     layers: [
       { type: 'circle', paint: { 'circle-color': blue, 'circle-opacity': 0.2, 'circle-radius': 18 } },
-      { type: 'circle', paint: { ...EDGE, 'circle-color': blue, 'circle-radius': 6 } },
+      { type: 'circle', paint: { ...edge(MEDIA.ink), 'circle-color': blue, 'circle-radius': 6 } },
     ],
   };
 }

@@ -1,22 +1,22 @@
 import type { Urgency } from '@landslide/domain';
 import { View } from 'react-native';
-import { MEDIA } from '@/theme/tokens';
-import { URGENCY_TONES } from '@/theme/tones';
+import { PIN_COLORS } from '@/theme/pin-colors';
 import { usePalette } from '@/theme/use-palette';
 
 /**
  * A drop whose tip is at the middle of its bottom edge. It is made of plain views, because Android copies
  * a marker into a bitmap before a picture would have loaded.
  */
-export function PinMark({ urgency }: { urgency?: Urgency }) {
+export function PinMark({ urgency = 'critical' }: { urgency?: Urgency }) {
   const palette = usePalette();
+  const { fill, ink } = PIN_COLORS[urgency];
   return (
     <View collapsable={false} className="h-12 w-12 items-center justify-end pb-1.5">
       <View
         className="h-8 w-8 rotate-45 items-center justify-center rounded-2xl rounded-br-none border-2"
-        style={{ borderColor: MEDIA.ink, backgroundColor: palette[urgency ? URGENCY_TONES[urgency] : 'red'] }}
+        style={{ borderColor: palette.ink, backgroundColor: fill }}
       >
-        <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: MEDIA.ink }} />
+        <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: ink }} />
       </View>
     </View>
   );

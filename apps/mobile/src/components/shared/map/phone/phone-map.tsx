@@ -6,12 +6,13 @@ import { usePalette } from '@/theme/use-palette';
 import { GRID_PART, ground, mapboxStyleOf, outlinePart } from '../base-parts';
 import {
   CLUSTER_ZOOM_STEP,
-  FIT_PADDING_PT,
+  fitPadding,
   FLIGHT_MS,
   lngLatOf,
   MAX_ZOOM,
   positionOf,
   SITE_ZOOM,
+  UNCOVERED,
   WORLD,
 } from '../camera';
 import { MapCredit, OUTLINE_CREDIT } from '../map-credit';
@@ -29,22 +30,26 @@ const FONT = 'DIN Pro Medium';
 const GLYPHS = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';
 const LOWEST_MARK = layerIdOf(GRID_PART, 0);
 
-const paddingOf = (pt: number) => ({ paddingTop: pt, paddingRight: pt, paddingBottom: pt, paddingLeft: pt });
+const NO_PADDING = { paddingTop: 0, paddingRight: 0, paddingBottom: 0, paddingLeft: 0 };
 
-function stopOf(focus: Focus): CameraStop {
+function stopOf(focus: Focus, covered?: SiteMapProps['covered']): CameraStop {
   if ('center' in focus) {
     return {
       centerCoordinate: lngLatOf(focus.center),
       zoomLevel: focus.zoom ?? SITE_ZOOM,
-      padding: paddingOf(0),
+      padding: NO_PADDING,
     };
   }
   const { west, south, east, north } = focus.bounds;
-  return { bounds: { sw: [west, south], ne: [east, north] }, padding: paddingOf(FIT_PADDING_PT) };
+  const { top, right, bottom, left } = fitPadding(covered);
+  return {
+    bounds: { sw: [west, south], ne: [east, north] },
+    padding: { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+  };
 }
 
 export function PhoneMap(props: SiteMapProps) {
-  const { pin, pinUrgency, onPinMove, onReportPress, still, covered = { top: 0, bottom: 0 } } = props;
+  const { pin, pinUrgency, onPinMove, onReportPress, still, covered = UNCOVERED } = props;
   const palette = usePalette();
   const camera = useRef<Camera>(null);
   const zoom = useRef(0);
@@ -52,16 +57,17 @@ export function PhoneMap(props: SiteMapProps) {
   const { overlays, marks, viewChanged } = useScene(props, FONT);
   const base = useMemo(() => (isOutline ? [outlinePart(palette)] : []), [isOutline, palette]);
 
-  const move = useCallback((focus: Focus) => {
-    camera.current?.setCamera({ ...stopOf(focus), animationDuration: FLIGHT_MS });
+  const move = useCallback((stop: CameraStop) => {
+    camera.current?.setCamera({ ...stop, animationDuration: FLIGHT_MS });
   }, []);
-  useFocus(props.focus, move);
+  useFocus(props.focus, (focus) => move(stopOf(focus, covered)));
 
   const pinsTapped = useCallback(
     ({ features }: { features: Feature[] }) => {
       const target = tapTarget(features);
       if (target && 'reportId' in target) onReportPress?.(target.reportId);
-      else if (target) move({ center: positionOf(target.group), zoom: zoom.current + CLUSTER_ZOOM_STEP });
+      else if (target)
+        move(stopOf({ center: positionOf(target.group), zoom: zoom.current + CLUSTER_ZOOM_STEP }));
     },
     [onReportPress, move],
   );
@@ -105,7 +111,11 @@ export function PhoneMap(props: SiteMapProps) {
         onPress={placePin}
         onMapIdle={settled}
       >
-        <Camera ref={camera} defaultSettings={stopOf(props.focus ?? WORLD)} maxZoomLevel={MAX_ZOOM} />
+        <Camera
+          ref={camera}
+          defaultSettings={stopOf(props.focus ?? WORLD, covered)}
+          maxZoomLevel={MAX_ZOOM}
+        />
         {marks.map((part) => (
           <PhonePart key={part.id} part={part} onPress={part.id === REPORTS_PART ? pinsTapped : undefined} />
         ))}

@@ -10,7 +10,7 @@ import { mapMessages } from '@/messages/map';
 import { FONTS } from '@/theme/tokens';
 import { type Palette, usePalette } from '@/theme/use-palette';
 import { mapboxStyleOf, outlinePart, tilesPart } from '../base-parts';
-import { FLIGHT_MS } from '../camera';
+import { FLIGHT_MS, UNCOVERED } from '../camera';
 import { MapCredit, OUTLINE_CREDIT } from '../map-credit';
 import { MapNotice } from '../map-notice';
 import type { SiteMapProps } from '../map-props';
@@ -31,7 +31,7 @@ function baseParts(palette: Palette): ScenePart[] {
 }
 
 export function BrowserMap(props: SiteMapProps) {
-  const { pin, pinUrgency, onPinMove, covered = { top: 0, bottom: 0 } } = props;
+  const { pin, pinUrgency, onPinMove, covered = UNCOVERED } = props;
   const t = useMessages(mapMessages);
   const palette = usePalette();
   const container = useRef<HTMLDivElement>(null);
@@ -47,7 +47,7 @@ export function BrowserMap(props: SiteMapProps) {
     shown.current.set(map, scene);
   }, [map, palette, overlays, marks]);
 
-  useFocus(props.focus, map && ((focus) => moveWebMap(map, focus, FLIGHT_MS)));
+  useFocus(props.focus, map && ((focus) => moveWebMap(map, focus, FLIGHT_MS, covered)));
 
   if (state === 'failed') return <MapNotice />;
 

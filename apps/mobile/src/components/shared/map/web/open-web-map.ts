@@ -1,16 +1,16 @@
 import { Map as WebMap, ScaleControl } from 'maplibre-gl';
 import type { Palette } from '@/theme/use-palette';
 import { ground } from '../base-parts';
-import { FIT_PADDING_PT, lngLatOf, MAX_ZOOM, SITE_ZOOM, WORLD } from '../camera';
+import { fitPadding, lngLatOf, MAX_ZOOM, SITE_ZOOM, WORLD } from '../camera';
 import type { Focus, SiteMapProps } from '../map-props';
 
-export function moveWebMap(map: WebMap, focus: Focus, duration: number) {
+export function moveWebMap(map: WebMap, focus: Focus, duration: number, covered?: SiteMapProps['covered']) {
   if ('center' in focus) {
     map.easeTo({ center: lngLatOf(focus.center), zoom: focus.zoom ?? SITE_ZOOM, duration });
     return;
   }
   const { west, south, east, north } = focus.bounds;
-  map.fitBounds([west, south, east, north], { padding: FIT_PADDING_PT, duration, linear: true });
+  map.fitBounds([west, south, east, north], { padding: fitPadding(covered), duration, linear: true });
 }
 
 /** Null where the browser has no WebGL. */
@@ -38,6 +38,6 @@ export function openWebMap(container: HTMLElement, props: SiteMapProps, palette:
   // The view around the map is the named region; the canvas would be a second one, named in English.
   map.getCanvas().setAttribute('role', props.still ? 'img' : 'application');
   map.getCanvas().setAttribute('aria-label', props.label);
-  moveWebMap(map, props.focus ?? WORLD, 0);
+  moveWebMap(map, props.focus ?? WORLD, 0, props.covered);
   return map;
 }

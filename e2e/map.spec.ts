@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+import { program } from '../testing/prerequisites';
+import { expectAccessible } from './support/accessibility';
+import { DESK, SITE } from './support/device';
+import { findOnMap, isColor, untilDrawn, type ColorTest } from './support/map-pixels';
+import { startMapServer } from './support/map-server';
+import { expect, test } from './support/test';
+
+const mapserv = program('mapserv');
+const { latitude: lat, longitude: lng } = SITE;
+const isCriticalPin = isColor('#CC2222');
+const isMyLocation = isColor('#1F5C94');
+const isHazard: ColorTest = (red, green, blue) => red > 220 && green < 110 && blue > 220;
+
+const openMap = (page: Page) => page.getByRole('tab', { name: 'Map' }).click();
+const heading = (page: Page) => page.getByRole('heading', { name: /in view$/ });
+
+test('Check 11, map layers: a WMS layer draws over the base map, and pins still open the report', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  test.skip(!mapserv, 'MapServer is not installed.');
+  // The report is at the middle of the zone's western edge.
+  const wms = await startMapServer(mapserv!, {
+    west: lng,
+    east: lng + 0.003,
+    south: lat - 0.002,
+    north: lat + 0.002,
+  });
+  try {
+    const admin = await server.signIn('admin');
+    const serviceUrl = `${wms.url}?service=wms&Request=GetCapabilities&layers=hazard`;
+    expect(
+      (await admin.post('/map-layers', { title: 'Slope hazard zones', serviceUrl })).status,
+    ).toBeLessThan(300);
+    const report = await admin.file({ urgency: 'critical' });
+    await signIn(admin);
+    await openMap(page);
+    const pin = await untilDrawn(page, isCriticalPin);
+    expect((await findOnMap(page, isHazard)).count).toBe(0);
+
+    const toggle = async () => {
+      await page.getByRole('button', { name: 'Show layers and reports' }).click();
+      await page.getByRole('switch', { name: 'Slope hazard zones' }).click();
+      await page.getByRole('button', { name: 'Hide layers and reports' }).click();
+    };
+    await toggle();
+    await expect(async () => {
+      const zone = await findOnMap(page, isHazard);
+      expect(zone.count).toBeGreaterThan(3000);
+      expect(Math.abs(zone.left - pin.x)).toBeLessThan(3);
+      expect(Math.abs(zone.y - pin.y)).toBeLessThan(3);
+      expect((await findOnMap(page, isCriticalPin)).count).toBe(pin.count);
+    }).toPass({ timeout: 20_000 });
+
+    await page.mouse.click(pin.x + 4, pin.y);
+    await expect(page).toHaveURL(`/app/report/${report.id}`);
+
+    await page.goBack();
+    await toggle();
+    await expect.poll(async () => (await findOnMap(page, isHazard)).count).toBe(0);
+  } finally {
+    await wms.close();
+  }
+});
+
+test.describe('at a desk', () => {
+  test.use({ viewport: DESK });
+
+  test('broken layers say so and hide no pins, a group opens up, and offline the device shows its own', async ({
+    page,
+    context,
+    server,
+    signIn,
+  }) => {
+    const admin = await server.signIn('admin');
+    for (const path of ['health?tile={z}/{x}/{y}', 'gone.geojson']) {
+      await admin.post('/map-layers', {
+        title: path,
+        serviceUrl: `${server.url}/${path}`,
+        visibleByDefault: true,
+      });
+    }
+    await admin.file({ urgency: 'critical' });
+    await admin.file({ urgency: 'low', lng: lng + 0.002 });
+    await admin.file({ urgency: 'low', lat: lat + 0.2 });
+    await signIn(admin);
+    await openMap(page);
+
+    await expect(heading(page)).toHaveText('3 reports in view');
+    await expect(page.getByText('Not loading here.')).toHaveCount(2);
+    const group = await untilDrawn(page, isCriticalPin, 500);
+    await expectAccessible(page);
+    await untilDrawn(page, isCriticalPin, 500);
+    await page.mouse.click(group.x, group.y);
+    await expect(heading(page)).toHaveText('2 reports in view');
+
+    await context.setOffline(true);
+    await expect(page.getByText('Showing only the reports on this device.')).toBeVisible();
+    await context.setGeolocation({ ...SITE, latitude: lat + 0.01 });
+    await page.getByRole('button', { name: 'Show my location' }).click();
+    await untilDrawn(page, isMyLocation, 50);
+    await expect(page.getByRole('link', { name: /Mudslide/ })).toHaveCount(2);
+  });
+});
+
+test('with no WebGL the map gives way to a notice, and the list still opens a report', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  const reporter = await server.signIn('reporter');
+  const report = await reporter.file();
+  await signIn(reporter);
+  await openMap(page);
+
+  await expect(page.getByText('The map cannot be shown on this device.')).toBeVisible();
+  await page.getByRole('button', { name: 'Show layers and reports' }).click();
+  await page.getByRole('link', { name: /Mudslide/ }).click();
+  await expect(page).toHaveURL(`/app/report/${report.id}`);
+});

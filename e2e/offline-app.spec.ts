@@ -1,0 +1,66 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addOfflineSupport } from '../apps/mobile/web/offline-support.mjs';
+import { untilKeptOffline } from './support/offline';
+import { expect, test as base } from './support/test';
+
+const BUILD = process.env.WEB_DIR ?? join(import.meta.dirname, '../apps/mobile/dist');
+
+const test = base.extend({
+  // A copy, so that the test can release a new version.
+  settings: async ({ browserName: _ }, provide) => {
+    const folder = await mkdtemp(join(tmpdir(), 'web-build-'));
+    await cp(BUILD, folder, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+    await provide({ WEB_DIR: folder });
+    await rm(folder, { recursive: true });
+  },
+});
+test.use({ serviceWorkers: 'allow' });
+
+test('after one visit a deep link opens offline with its map and fonts, and a new version waits for a lone tab', async ({
+  page,
+  context,
+  settings,
+  signIn,
+}) => {
+  await signIn('reporter');
+  await untilKeptOffline(page);
+  const missed: string[] = [];
+  page.on('requestfailed', (request) => request.url().includes('/app/') && missed.push(request.url()));
+  const cdp = await context.newCDPSession(page);
+  await cdp.send('Network.clearBrowserCache');
+
+  await context.setOffline(true);
+  await page.goto('/app/map');
+  await expect(page.getByRole('application')).toBeVisible();
+  const fonts = await page.evaluate(async () =>
+    [...(await document.fonts.ready)].map(({ status }) => status),
+  );
+  expect(fonts).toContain('loaded');
+  expect(fonts).not.toContain('error');
+  expect(missed).toEqual([]);
+  await context.setOffline(false);
+
+  const index = join(settings.WEB_DIR!, 'index.html');
+  await writeFile(index, (await readFile(index, 'utf8')).replace('<body>', '<body data-version="2">'));
+  await rm(join(settings.WEB_DIR!, 'sw.js'));
+  await addOfflineSupport(settings.WEB_DIR!);
+  const hasWaitingVersion = async () => {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.update();
+    return registration.waiting !== null;
+  };
+  await expect.poll(() => page.evaluate(hasWaitingVersion)).toBe(true);
+
+  const otherTab = await context.newPage();
+  await otherTab.goto('/app/');
+  await otherTab.getByRole('tablist').waitFor();
+  expect(await otherTab.evaluate(hasWaitingVersion)).toBe(true);
+  await expect(otherTab.locator('body')).not.toHaveAttribute('data-version');
+
+  await page.close();
+  await otherTab.reload();
+  await expect(otherTab.locator('body')).toHaveAttribute('data-version', '2');
+  await expect(otherTab.getByRole('tablist')).toBeVisible();
+});

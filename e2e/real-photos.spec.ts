@@ -1,0 +1,84 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { referenceFile } from '../testing/prerequisites';
+import { fillReport, keptPhotos, openReportForm, pickPhotos, submitReport } from './support/report-form';
+import type { Account } from './support/server';
+import { expect, test } from './support/test';
+
+const folder = referenceFile('photos');
+test.skip(!folder, 'The reference photos are not here.');
+
+const jpeg = (buffer: Buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+const real = (name: string) => readFile(`${folder}/${name}.jpg`);
+
+/** The mean difference in brightness from the original turned upright, out of 255. */
+async function differenceFrom(original: Buffer, sent: Buffer) {
+  const small = (file: Buffer) =>
+    sharp(file).autoOrient().resize(24, 24, { fit: 'fill' }).greyscale().raw().toBuffer();
+  const [expected, actual] = await Promise.all([small(original), small(sent)]);
+  return expected.reduce((sum, value, index) => sum + Math.abs(value - actual[index]!), 0) / expected.length;
+}
+
+/** The files as the device keeps and sends them, before the server has had any say. */
+async function submitAndReadFiles(page: Page, reporter: Account) {
+  await fillReport(page);
+  const id = await submitReport(page);
+  await expect.poll(async () => (await reporter.get(`/reports/${id}`)).body.status).toBe('submitted');
+  const names = (await reporter.read(id)).photos.map((photo) => `${id}_${photo.id}.jpg`);
+  const encoded = await page.evaluate(async (wanted) => {
+    const done = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const db = await done(indexedDB.open('landslide-files'));
+    const read = (name: string) => done(db.transaction('entries').objectStore('entries').get(name));
+    return Promise.all(wanted.map(async (name) => (await read(name)).toBase64() as string));
+  }, names);
+  return encoded.map((text) => Buffer.from(text, 'base64'));
+}
+
+test('real photos are sent upright, within 2048 px, never enlarged, and with no GPS tags', async ({
+  page,
+  signIn,
+}) => {
+  const tagged = await sharp(await real('eroded-slope'))
+    .resize(640)
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '22/1 20/1 11/1' } })
+    .toBuffer();
+  const turned = await Promise.all(
+    [3, 6, 7].map((orientation) => real(`orientation/Landscape_${orientation}`)),
+  );
+  const originals = [await real('steep-slope'), await real('eroded-slope'), tagged, ...turned];
+  const reporter = await signIn('reporter');
+  await openReportForm(page);
+  await pickPhotos(page, originals.map(jpeg));
+  await expect(keptPhotos(page)).toHaveCount(6);
+
+  const sent = await submitAndReadFiles(page, reporter);
+
+  expect(sent).toHaveLength(6);
+  for (const [index, file] of sent.entries()) {
+    const { autoOrient: upright } = await sharp(originals[index]).metadata();
+    const { format, width, height, exif, xmp } = await sharp(file).metadata();
+    expect({ format, exif, xmp }).toEqual({ format: 'jpeg' });
+    expect(Math.max(width, height)).toBe(Math.min(2048, Math.max(upright.width, upright.height)));
+    expect(width / height).toBeCloseTo(upright.width / upright.height, 2);
+    expect(await differenceFrom(originals[index]!, file)).toBeLessThan(4);
+  }
+});
+
+test('a damaged photo and a file that is no photo fail neither the form nor the photo after them', async ({
+  page,
+  signIn,
+}) => {
+  const reporter = await signIn('reporter');
+  const good = await real('orientation/Landscape_1');
+  await openReportForm(page);
+  await pickPhotos(page, [await real('damaged-file'), Buffer.from('Not a photo.'), good].map(jpeg));
+  await expect(page.getByText('A photo could not be read and was left out.')).toBeVisible();
+
+  const sent = await submitAndReadFiles(page, reporter);
+
+  // A browser may salvage the damaged one. Whatever is sent decodes strictly.
+  for (const file of sent) await sharp(file, { failOn: 'warning' }).stats();
+  expect(await differenceFrom(good, sent.at(-1)!)).toBeLessThan(4);
+});
