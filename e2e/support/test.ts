@@ -8,7 +8,7 @@ import {
 import { openInMemory } from '../../apps/server/src/db/embedded';
 import { migrate } from '../../apps/server/src/db/migrate';
 import type { Db } from '../../apps/server/src/db/schema';
-import { emptyDatabase } from './empty-database';
+import { emptyDatabase } from '../../apps/server/testing/empty-database';
 import { startTestServer, type Account, type TestServer } from './server';
 import { enterCode } from './sign-in';
 import { watchPages } from './watch-pages';

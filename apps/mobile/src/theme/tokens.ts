@@ -28,7 +28,7 @@ const dark: typeof light = {
   quiet: '#B8AFA3',
   line: '#443F38',
   edge: '#7D7569',
-  contour: '#C4B8A8',
+  contour: '#94897A',
   onSolid: '#14110E',
   neutral: '#B8AFA3',
   green: '#3DBE72',

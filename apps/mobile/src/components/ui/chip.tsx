@@ -1,9 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tint } from '@/theme/tint';
 import type { Tone } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
+import { ChosenTick } from './chosen-tick';
 import { Icon, type IconType } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -51,7 +51,7 @@ export function Chip({ label, selected, icon, tone = 'green', multiple, ...props
       <Text variant="label" tone={selected ? tone : 'ink'} className="shrink">
         {label}
       </Text>
-      {selected && <Icon icon={Check} size={14} tone={tone} />}
+      {selected && <ChosenTick tone={tone} />}
     </Touchable>
   );
 }

@@ -21,7 +21,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
             role="radio"
             aria-checked={active}
             onPress={() => onChange(option.value)}
-            className="min-h-touch max-w-full grow p-1"
+            className="min-h-touch max-w-full grow basis-[5rem] p-1"
           >
             <View
               className={`grow justify-center rounded-control border px-2 py-1 ${active ? 'border-green/30 bg-card' : 'border-transparent bg-transparent'}`}

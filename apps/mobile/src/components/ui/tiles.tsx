@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { tint } from '@/theme/tint';
 import type { Tone } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
+import { ChosenTick } from './chosen-tick';
 import { Icon, type IconType } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -17,11 +17,11 @@ interface Props<Value> {
 /** A short scale. Tiles share the row, and wrap when their labels no longer fit. */
 export function Tiles<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const palette = usePalette();
+  const minWidth = 64 * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const chosen = option.value === value;
-        const icon = option.icon ?? (chosen ? Check : undefined);
         const accent = palette[option.tone];
         return (
           <Touchable
@@ -30,13 +30,14 @@ export function Tiles<Value extends string>({ label, options, value, onChange }:
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className="min-h-16 min-w-16 grow items-center justify-center gap-1 rounded-card border-2 px-1 py-2"
-            style={chosen ? { ...tint(accent), borderColor: accent } : { borderColor: palette.line }}
+            className="min-h-16 grow basis-[4rem] items-center justify-center gap-1 rounded-card border-2 py-2"
+            style={{ minWidth, ...(chosen && tint(accent)), borderColor: chosen ? accent : palette.line }}
           >
-            {icon && <Icon icon={icon} size={20} tone={chosen ? option.tone : 'quiet'} />}
-            <Text variant="caption" tone={chosen ? option.tone : 'quiet'}>
+            {option.icon && <Icon icon={option.icon} size={20} tone={chosen ? option.tone : 'quiet'} />}
+            <Text variant="caption" tone={chosen ? option.tone : 'quiet'} className="text-center">
               {option.label}
             </Text>
+            {chosen && <ChosenTick tone={option.tone} />}
           </Touchable>
         );
       })}

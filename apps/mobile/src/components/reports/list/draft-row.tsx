@@ -1,3 +1,4 @@
+import { urgencyOfDraft } from '@landslide/domain';
 import { photoFileName, type Draft } from '@landslide/sync';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
@@ -22,7 +23,8 @@ export function DraftRow({ draft: { id, savedAt, fields } }: { draft: Draft }) {
   const common = useMessages(commonMessages);
   const formats = useFormats();
   const titleOf = useReportTitle();
-  const { type, otherText, urgency } = fields;
+  const { type, otherText } = fields;
+  const urgency = urgencyOfDraft(fields);
 
   const remove = useAction(async () => {
     const question = {

@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import { toJson } from '../apps/server/src/db/columns';
+import { expectAccessible, expectNoSidewaysOverflow, setTextSize } from './support/accessibility';
+import { button, openReport, region } from './support/screens';
+import type { TestServer } from './support/server';
+import { enterCode } from './support/sign-in';
+import { expect, test } from './support/test';
+
+const RAIN = {
+  last1hMm: 12.5,
+  last24hMm: 140,
+  last72hMm: 215,
+  last168hMm: null,
+  antecedentIndexMm: null,
+  dailyMm: [140, 60, 15, 0, null, 4, 22],
+  source: 'A weather model',
+};
+
+/** A report with something in every card of its detail. */
+async function fileFullReport(server: TestServer) {
+  const reporter = await server.signIn('reporter');
+  const weather = {
+    observedAt: new Date().toISOString(),
+    description: 'Heavy rain',
+    tempC: 19,
+    rain1hMm: 12.5,
+  };
+  const observations = { flow_state: 'flowing', people: ['injured'] };
+  const report = await reporter.fileWithPhotos(2, 2, { placeName: 'Bản Khoang', weather, observations });
+  await reporter.file({ type: 'embankment_collapse', urgency: 'medium' });
+  await server.db
+    .updateTable('reports')
+    .set({ rain: toJson(RAIN), rain_due_at: null })
+    .execute();
+  return report;
+}
+
+test('signing in explains a bad address and a wrong code, then opens the report that a link named', async ({
+  page,
+  server,
+}) => {
+  const { id } = await fileFullReport(server);
+  const { email } = (await server.signIn('manager')).user;
+  await page.goto(`/app/report/${id}`);
+
+  await button(page, 'Emergency contacts').click();
+  await expect(page).toHaveURL(/emergency/);
+  await button(page, 'Back').click();
+
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill('nobody');
+  await button(page, 'Send code').click();
+  await expect(page.getByRole('alert')).toContainText('Type an e-mail address');
+  await expectAccessible(page);
+
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(` ${email.toUpperCase()} `);
+  await button(page, 'Send code').click();
+  const code = page.getByRole('textbox', { name: 'Code' });
+  await code.waitFor();
+  await code.fill(server.codeFor(email) === '000000' ? '111111' : '000000');
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('That code is wrong');
+
+  await button(page, 'Change address').click();
+  await enterCode(page, email, server.codeFor);
+  await expect(region(page, 'Summary')).toContainText('Bản Khoang');
+  await expect(region(page, 'Weather')).toContainText('19 °C');
+  const rain = region(page, 'Rain before the event');
+  await expect(rain.getByRole('img')).toHaveAccessibleName(/22, 4, Unknown, 0, 15, 60, 140$/);
+  await expect(rain).toContainText(/7 daysUnknown.*Modelled.*A weather model/);
+
+  await page.goto('/app/report/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByText('This report is not available')).toBeVisible();
+});
+
+test('Home opens the project website, or says that it needs a connection', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const admin = await server.signIn('admin');
+  const projectWebsiteUrl = `${server.url}/health`;
+  await admin.put('/config', { projectWebsiteUrl });
+  await signIn('reporter');
+
+  const opened = context.waitForEvent('page');
+  await button(page, 'Project website').click();
+  await expect(await opened).toHaveURL(projectWebsiteUrl);
+
+  await context.setOffline(true);
+  await page.getByText('You are offline').waitFor();
+  await button(page, 'Project website').click();
+  await expect(page.getByRole('alert')).toContainText('The project website needs a connection');
+});
+
+test('Home, the list, the detail and a decision pass axe in both themes', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await fileFullReport(server);
+  await signIn('manager');
+  await page.getByText('2 reports to review').waitFor();
+  await expectAccessible(page);
+
+  await page.getByText('2 reports to review').click();
+  await page.getByRole('link', { name: 'Mudslide' }).waitFor();
+  await expectAccessible(page);
+
+  await openReport(page, 'Mudslide');
+  await button(page, 'Link as same event').waitFor();
+  await expectAccessible(page);
+
+  await button(page, 'Resolve').click();
+  await expectAccessible(page);
+});
+
+test.describe('in Vietnamese, at 320 px and 200% text', () => {
+  test.use({ locale: 'vi-VN', viewport: { width: 320, height: 640 } });
+
+  async function expectToFit(page: Page, text: string) {
+    await page.getByText(text).last().waitFor();
+    await expectNoSidewaysOverflow(page);
+  }
+
+  test('nothing runs off the main screens', async ({ page, server }) => {
+    await fileFullReport(server);
+    await page.goto('/app/');
+    await setTextSize(page, 200);
+    await expectToFit(page, 'Liên hệ khẩn cấp');
+
+    await enterCode(page, (await server.signIn('manager')).user.email, server.codeFor);
+    await expectToFit(page, '2 báo cáo cần xem xét');
+    await page.getByText('2 báo cáo cần xem xét').click();
+    await expectToFit(page, 'Bản Khoang');
+    await page.getByText('Bản Khoang').click();
+    await expectToFit(page, 'Gộp vào cùng sự cố');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'vi');
+  });
+});

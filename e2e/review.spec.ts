@@ -1,0 +1,88 @@
+import { HOUR_MS } from '@landslide/domain';
+import { DESK } from './support/device';
+import { button, decide, openReport, openTab, region } from './support/screens';
+import { expect, test } from './support/test';
+
+test.use({ viewport: DESK });
+
+test('incoming reports come most urgent first, and one whose photos never come can be reviewed', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const reporter = await server.signIn('reporter');
+  const stranded = await reporter.fileWithPhotos(3, 1, { type: 'buried_house', urgency: 'critical' });
+  await reporter.file({ type: 'erosion', urgency: 'high' });
+  await reporter.file({ type: 'crack', urgency: 'low' });
+  await reporter.file({ type: 'mudslide', urgency: 'critical', deleted: true });
+  await signIn('manager');
+
+  await openTab(page, 'Reports');
+  await expect(page.getByRole('link')).toHaveText([
+    /Buried house.*1 of 3 photos/,
+    /Erosion/,
+    /Crack/,
+    /Mudslide.*Withdrawn/,
+  ]);
+
+  await openReport(page, 'Buried house');
+  await expect(button(page, 'Verify')).toHaveCount(0);
+  await decide(page, 'Review without photos', 'The phone was lost in the slide.');
+  await decide(page, 'Verify');
+  await decide(page, 'Resolve');
+  await expect
+    .poll(async () => (await reporter.read(stranded.id)).statusEvents.map(({ to }) => to))
+    .toEqual(['queued', 'submitted', 'verified', 'resolved']);
+});
+
+test('a manager records losses as people type them, corrects them, and links reports of one slide', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const reporter = await server.signIn('reporter');
+  const eventAt = new Date(Date.now() - HOUR_MS).toISOString();
+  const earlier = await reporter.file({ type: 'crack', lat: 22.3374, eventAt });
+  const { id } = await reporter.file();
+  const manager = await signIn('manager');
+  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  await openReport(page, 'Mudslide');
+
+  await button(page, 'Add assessment').click();
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await field('Dead').fill('1,5');
+  await field('Injured').fill('0');
+  await field('Land (ha)').fill('2,5');
+  await button(page, 'Save assessment').click();
+  await expect(field('Dead')).toHaveAccessibleDescription(/whole number/);
+
+  await field('Dead').fill('2');
+  await context.setOffline(true);
+  await button(page, 'Save assessment').click();
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+  await button(page, 'Close').click();
+  await context.setOffline(false);
+  await button(page, 'Finish unsaved assessment').click();
+  await button(page, 'Save assessment').click();
+  await expect(region(page, 'Assessment')).toContainText(/Dead2Injured0Land \(ha\)2\.5/);
+
+  const nearby = region(page, 'Nearby reports');
+  await expect(nearby).toContainText(/Crack.*111 m away/);
+  await button(page, 'Link as same event').click();
+  await expect(nearby).toContainText('Same event');
+
+  await button(page, 'Correct assessment').click();
+  await field('Dead').fill('3');
+  await button(page, 'Save assessment').click();
+  await button(page, 'Show history').click();
+  await expect(region(page, 'Assessment')).toContainText(/Dead3.*Dead3.*Dead2/);
+  expect(await manager.read(id)).toMatchObject({
+    eventId: earlier.eventId,
+    assessment: { groundFailed: true, dead: 3, injured: 0, missing: null, hectares: 2.5 },
+  });
+
+  await button(page, 'Unlink').click();
+  await expect(nearby).not.toContainText('Same event');
+  expect((await manager.read(id)).assessment).toMatchObject({ sameAs: null, dead: 3 });
+});
