@@ -1,26 +1,7 @@
 // Bundles the command: node scripts/build-server.mjs
-import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { bundleServer } from './bundle-server.mjs';
 import { ROOT } from './run.mjs';
 
-const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 // As deep as the source folder, so that paths relative to a module hold in both.
-const outdir = join(ROOT, 'apps/server/dist');
-
-rmSync(outdir, { recursive: true, force: true });
-await build({
-  entryPoints: [join(ROOT, 'apps/server/src/cli.ts')],
-  outdir,
-  bundle: true,
-  splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20.19',
-  // The root's dependencies carry native code or WebAssembly, and are installed beside the bundle.
-  external: Object.keys(dependencies),
-  legalComments: 'linked',
-  banner: {
-    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-  },
-});
+await bundleServer('cli.ts', join(ROOT, 'apps/server/dist'));

@@ -39,8 +39,16 @@ export async function startS3() {
   await weed.printed(/Start Seaweed S3 API Server/);
 
   const bucket = `127.0.0.1:${flags['s3.port']}/photos`;
-  const created = await new AwsClient({ ...KEY, service: 's3' }).fetch(`http://${bucket}`, { method: 'PUT' });
-  if (!created.ok) throw new Error(`SeaweedFS made no bucket: ${await created.text()}`);
+  // The first write to a bucket allots its volumes, and writes that race with it can stall.
+  const client = new AwsClient({ ...KEY, service: 's3' });
+  for (const [method, path, body] of [
+    ['PUT', ''],
+    ['PUT', '/first', 'x'],
+    ['DELETE', '/first'],
+  ]) {
+    const reply = await client.fetch(`http://${bucket}${path}`, { method, body });
+    if (!reply.ok) throw new Error(`SeaweedFS is not ready: ${await reply.text()}`);
+  }
 
   return {
     url: `http://${KEY.accessKeyId}:${encodeURIComponent(KEY.secretAccessKey)}@${bucket}`,

@@ -13,8 +13,11 @@ export function spawnServer(settings: Record<string, string>, entry = MAIN) {
 }
 
 /** A real server process, once it listens. `end('SIGTERM')` drains it, and `end('SIGKILL')` does not. */
-export async function startServer(settings: Record<string, string>, entry?: string) {
-  const child = spawnServer(settings, entry);
+export const startServer = (settings: Record<string, string>, entry?: string) =>
+  attachTo(spawnServer(settings, entry));
+
+/** Waits for a child that serves the API to listen, and adds ways to call it. */
+export async function attachTo(child: ReturnType<typeof watch>) {
   const [, url = ''] = await child.printed(/^Listening on (\S+)$/m);
 
   async function call(method: string, path: string, { token, json }: { token?: string; json?: object } = {}) {

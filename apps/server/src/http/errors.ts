@@ -31,7 +31,7 @@ function serverFault(error: unknown): Refusal {
 /** Every error leaves as `{code, message}`, and a server fault never shows its inner message. */
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : (clientFault(error, request) ?? serverFault(error));
-  if (refusal.statusCode >= 500) request.log.error({ err: error }, 'A request failed');
+  if (refusal !== error && refusal.statusCode >= 500) request.log.error({ err: error }, 'A request failed');
 
   const { retryAfterS, ...details } = refusal.details;
   if (retryAfterS !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterS)));

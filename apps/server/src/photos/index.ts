@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { userOf } from '../auth/access';
 import type { Subject } from '../http/subject';
 import { sweepPieces } from './pieces';
-import { readUpload } from './read-upload';
+
 import { receivePhoto } from './receive';
 import { keyFor, showPhoto, showThumbnail } from './show';
 import { sweepFiles } from './sweep-files';
+import { uploadReader } from './uploads';
 
 const PATH = '/reports/:id/photos/:photoId';
 const params = z.object({ id: idSchema, photoId: idSchema });
@@ -27,6 +28,7 @@ const PHOTO_HEADERS = {
 
 export const photos: Subject = async (app, context) => {
   await app.register(multipart);
+  const withUpload = uploadReader();
 
   app.post(
     PATH,
@@ -41,13 +43,9 @@ export const photos: Subject = async (app, context) => {
       },
     },
     async (request, reply) => {
-      const outcome = await receivePhoto(context, {
-        sender: userOf(request),
-        reportId: request.params.id,
-        photoId: request.params.photoId,
-        offset: request.query.offset,
-        bytes: await readUpload(request),
-      });
+      const { id: reportId, photoId } = request.params;
+      const delivery = { sender: userOf(request), reportId, photoId, offset: request.query.offset };
+      const outcome = await withUpload(reply, (bytes) => receivePhoto(context, { ...delivery, bytes }));
       reply.code('received' in outcome ? 202 : 200);
       return outcome;
     },

@@ -88,8 +88,14 @@ describe.skipIf(!referenceFile('photos'))('The reference photos', () => {
     }
   });
 
-  test('the damaged file is accepted, and what can be decoded of it is shown', async () => {
-    const { reply, get } = await uploaded(read('damaged-file'));
+  test('the damaged file, which has no end, is refused by cause', async () => {
+    const { reply } = await uploaded(read('damaged-file'));
+
+    expect(reply).toMatchObject({ status: 422, body: { code: 'photo_unreadable' } });
+  });
+
+  test('a file that is damaged in the middle is kept, and what can be decoded of it is shown', async () => {
+    const { reply, get } = await uploaded(Buffer.concat([read('damaged-file'), Buffer.from([0xff, 0xd9])]));
 
     expect([reply.status, (await get()).status, (await get('/thumbnail')).status]).toEqual([200, 200, 200]);
   });

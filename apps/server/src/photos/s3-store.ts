@@ -1,9 +1,12 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { PhotoStore } from './store';
 
 const TIMEOUT_MS = 12_000;
+/** S3 stores answer a passing 500 or 503 now and then, and expect the call again. */
+const RETRY_PAUSES_MS = [50, 500];
 
 const listingSchema = z.object({
   ListBucketResult: z.object({
@@ -26,12 +29,14 @@ export async function openS3Store(address: string): Promise<PhotoStore> {
   });
 
   /** Null for a missing object. A missing bucket is a fault, like any other refusal. */
-  async function call(method: string, path: string, body?: Buffer): Promise<Buffer | null> {
+  async function call(method: string, path: string, body?: Buffer, retry = 0): Promise<Buffer | null> {
     const target = `${url.origin}/${bucket}${path}`;
     const { headers } = await client.sign(target, { method });
     const reply = await fetch(target, { method, headers, body, signal: AbortSignal.timeout(TIMEOUT_MS) });
     const content = Buffer.from(await reply.arrayBuffer());
     if (reply.ok) return content;
+    const pauseMs = RETRY_PAUSES_MS[retry];
+    if (reply.status >= 500 && pauseMs) return delay(pauseMs).then(() => call(method, path, body, retry + 1));
     const code = /<Code>(\w+)</.exec(content.toString())?.[1] ?? '';
     if (code === 'NoSuchKey' && method !== 'PUT') return null;
     throw new Error(`the store answered ${reply.status} ${code}`);

@@ -42,7 +42,7 @@ describe.skipIf(!program('weed'))('In S3', () => {
 
   test('files are written, read, listed and removed, inside the folder that the address names', async () => {
     await (await open(`${s3.url}/other`)).put('zz/theirs.jpg', Buffer.from('x'));
-    await expectStoreToWork(await open(`${s3.url}/our photos`));
+    await expectStoreToWork(await open(`${s3.url}/our/photos`));
   });
 
   test('a listing goes on past its first page', async () => {

@@ -7,7 +7,7 @@ import {
   type Report,
   type User,
 } from '@landslide/domain';
-import { afterDecision } from '../assessments/after-decision';
+import { assess } from '../assessments/assess';
 import { lockManyReports } from '../assessments/lock';
 import { instant } from '../clock';
 import type { Context } from '../context';
@@ -48,7 +48,7 @@ export function decide(context: Context, manager: User, id: string, decision: De
       ...moved(row, event),
       ...(to === 'verified' && { confirmed_at: at }),
     });
-    await afterDecision(trx, context, { row: decided, manager, input: decision.assessment });
+    await assess(trx, context, { row: decided, manager, input: decision.assessment });
     return namedReport(trx, readableBy(manager, await findReport(trx, id)), manager);
   });
 }
