@@ -1,1 +1,0 @@
-export { assess as afterDecision } from './assess';
