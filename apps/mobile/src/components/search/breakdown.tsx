@@ -20,14 +20,12 @@ export function Breakdown({ summary }: { summary: Summary }) {
     count: byType[key] ?? 0,
     tone: 'neutral',
   }));
-  const urgencies = [...URGENCIES]
-    .reverse()
-    .map((key): Bar => ({
-      key,
-      label: common.urgency[key],
-      count: byUrgency[key] ?? 0,
-      tone: URGENCY_TONES[key],
-    }));
+  const urgencies = [...URGENCIES].reverse().map((key): Bar => ({
+    key,
+    label: common.urgency[key],
+    count: byUrgency[key] ?? 0,
+    tone: URGENCY_TONES[key],
+  }));
   const statuses = FILED_STATUSES.map((key): Bar => ({
     key,
     label: common.status[key],

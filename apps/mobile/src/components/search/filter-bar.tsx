@@ -1,15 +1,15 @@
 import { FILED_STATUSES, LIMITS, PHENOMENA, PHENOMENON_TYPES, URGENCIES } from '@landslide/domain';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Radar from 'lucide-react-native/icons/radar';
 import Shapes from 'lucide-react-native/icons/shapes';
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { PhenomenonPictogram } from '@/components/shared/phenomena/phenomenon-pictogram';
 import { STATUS_ICONS, URGENCY_ICONS } from '@/components/shared/report-marks';
-import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FilterPill } from '@/components/ui/filter-pill';
+import { IconButton } from '@/components/ui/icon-button';
 import { useMessages } from '@/hooks/use-messages';
 import { commonMessages } from '@/messages/common';
 import { searchMessages } from '@/messages/search';
@@ -38,17 +38,23 @@ export function FilterBar({ choices, onChange }: Props) {
 
   return (
     <View className="gap-2">
-      <Field
-        labelHidden
-        label={t.text}
-        placeholder={t.textHint}
-        value={choices.text}
-        onChangeText={(text) => set({ text })}
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={LIMITS.nameMaxChars}
-      />
+      <View className="flex-row items-center gap-1">
+        <Field
+          className="flex-1"
+          labelHidden
+          label={t.text}
+          placeholder={t.textHint}
+          value={choices.text}
+          onChangeText={(text) => set({ text })}
+          inputMode="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={LIMITS.nameMaxChars}
+        />
+        {hasChoices(choices) && (
+          <IconButton icon={FunnelX} tone="green" label={t.clear} onPress={() => onChange(NO_CHOICES)} />
+        )}
+      </View>
       <View className="flex-row flex-wrap gap-x-2">
         <FilterPill
           multiple
@@ -94,9 +100,6 @@ export function FilterBar({ choices, onChange }: Props) {
           onChange={([km]) => set({ km: km ? Number(km) : null })}
         />
         <AreaFilter value={choices.area} onChange={(area) => set({ area })} />
-        {hasChoices(choices) && (
-          <Button variant="plain" icon={X} label={t.clear} onPress={() => onChange(NO_CHOICES)} />
-        )}
       </View>
     </View>
   );

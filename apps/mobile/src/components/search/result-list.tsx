@@ -6,6 +6,7 @@ import { Eyebrow } from '@/components/ui/eyebrow';
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui/states';
 import { useMessages } from '@/hooks/use-messages';
 import { searchMessages } from '@/messages/search';
+import { Stale } from './stale';
 import type { Search } from './use-findings';
 
 interface Props {
@@ -34,7 +35,11 @@ export function ResultList({ search, filtered, header }: Props) {
     <FlatList
       data={reports}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ReportRow report={item} />}
+      renderItem={({ item }) => (
+        <Stale when={search.isStale}>
+          <ReportRow report={item} />
+        </Stale>
+      )}
       windowSize={7}
       onEndReached={search.loadMore}
       keyboardShouldPersistTaps="handled"

@@ -13,6 +13,7 @@ import { ExportSheet } from './export-sheet';
 import { FilterBar } from './filter-bar';
 import { ResultList } from './result-list';
 import { SearchNotices } from './search-notices';
+import { Stale } from './stale';
 import { SummaryCard } from './summary-card';
 import { useFindings } from './use-findings';
 import { useHere } from './use-here';
@@ -40,9 +41,9 @@ export function SearchScreen() {
       <FilterBar choices={choices} onChange={setChoices} />
       <SearchNotices here={here} inReach={search.inReach} />
       {findings && findings.reports.length > 0 && (
-        <View aria-busy={search.isStale} className={search.isStale ? 'opacity-50' : 'opacity-100'}>
+        <Stale when={search.isStale}>
           <SummaryCard findings={findings} brief={!wide && text !== ''} />
-        </View>
+        </Stale>
       )}
     </>
   );

@@ -1,11 +1,15 @@
 import { filterParams, searchPageSchema, summarySchema, type ReportFilters } from '@landslide/domain';
+import type { ReportView } from '@landslide/sync';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useSnapshot } from '@/hooks/use-snapshot';
 import { client } from '@/lib/client';
+import { queryClient } from '@/store/query-cache';
 import { findOnDevice, withDeviceWork } from './findings';
 import { useServerReach } from './use-server-reach';
+
+const queryKey = ['search'];
 
 /** The summary comes with the first page, so that the list and the counts never show different filters. */
 async function fetchPage(query: Record<string, string>, after: string | null) {
@@ -20,6 +24,17 @@ async function fetchPage(query: Record<string, string>, after: string | null) {
   return { ...page, summary };
 }
 
+/** Whatever syncing brings or sends may change the answer, even one that is still on its way. */
+function useSearchAgainOnChange(held: readonly ReportView[]) {
+  const revisions = held.reduce((sum, report) => sum + (report.receivedAt ? report.revision + 1 : 0), 0);
+  const searchedAt = useRef(revisions);
+  useEffect(() => {
+    if (searchedAt.current === revisions) return;
+    searchedAt.current = revisions;
+    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  }, [revisions]);
+}
+
 /** Searches the whole database while the server is in reach, and the device's own reports otherwise. */
 export function useFindings(filters: ReportFilters) {
   const held = useSnapshot(({ reports }) => reports);
@@ -28,7 +43,7 @@ export function useFindings(filters: ReportFilters) {
   const query = filterParams(filters);
 
   const search = useInfiniteQuery({
-    queryKey: ['search', query],
+    queryKey: [...queryKey, query],
     queryFn: ({ pageParam }) => fetchPage(query, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: ({ next }) => next,
@@ -36,12 +51,7 @@ export function useFindings(filters: ReportFilters) {
     enabled,
   });
 
-  // This sum moves whenever syncing brings or sends a change, which may have changed the answer.
-  const revisions = held.reduce((sum, report) => sum + (report.receivedAt ? report.revision + 1 : 0), 0);
-  const searchAgain = useEffectEvent(
-    () => enabled && void search.refetch({ cancelRefetch: search.isFetched }),
-  );
-  useEffect(() => void searchAgain(), [revisions]);
+  useSearchAgainOnChange(held);
 
   const pages = search.data?.pages;
   const findings = useMemo(() => {

@@ -1,3 +1,4 @@
+import type { Snapshot } from '@landslide/sync';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Row, RowGroup } from '@/components/ui/row-group';
 import { useAction } from '@/hooks/use-action';
@@ -8,9 +9,15 @@ import { settingsMessages } from '@/messages/settings';
 import { confirm } from '@/store/confirm';
 import { showToast } from '@/store/toast';
 
+/** A new report's interrupted form is cleared too, so it is counted. */
+function countDrafts({ drafts, openForms, reports }: Snapshot): number {
+  const unfiled = openForms.filter((form) => !reports.some(({ id }) => id === form.id));
+  return new Set([...drafts, ...unfiled].map(({ id }) => id)).size;
+}
+
 export function DraftsGroup() {
   const t = useMessages(settingsMessages);
-  const count = useSnapshot(({ drafts }) => drafts.length);
+  const count = useSnapshot(countDrafts);
 
   const clear = useAction(async () => {
     const question = { title: t.clearQuestion(count), message: t.clearDetail, confirmLabel: t.clearAction };

@@ -19,9 +19,11 @@ export function Copyable({ label, text }: { label: string; text: string }) {
   );
   return (
     <View className="flex-row items-center rounded-control border border-line bg-card pl-3">
-      <Text selectable variant="figure" className="flex-1 py-2">
-        {text}
-      </Text>
+      <View className="flex-1 py-2">
+        <Text selectable variant="figure">
+          {text}
+        </Text>
+      </View>
       <IconButton icon={Copy} tone="green" label={`${t.copy}: ${label}`} onPress={copy.run} />
     </View>
   );

@@ -51,9 +51,16 @@ export function WebhookCard({ id, url, waiting, lastError, lastDeliveredAt, next
         lastDeliveredAt && t.deliveredAt(formats.dateTime(lastDeliveredAt)),
       ]}
     >
-      {failing && <Button label={t.resend} onPress={() => sendAgain.run(false)} />}
-      <Button variant="outline" label={t.resendAll} onPress={() => sendAgain.run(true)} />
-      <Button variant="outline" tone="red" label={common.delete} busy={removal.busy} onPress={removal.run} />
+      {failing && <Button className="grow" label={t.resend} onPress={() => sendAgain.run(false)} />}
+      <Button className="grow" variant="outline" label={t.resendAll} onPress={() => sendAgain.run(true)} />
+      <Button
+        className="grow"
+        variant="outline"
+        tone="red"
+        label={common.delete}
+        busy={removal.busy}
+        onPress={removal.run}
+      />
     </RecordCard>
   );
 }
