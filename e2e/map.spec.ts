@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { program } from '../testing/prerequisites';
 import { expectAccessible } from './support/accessibility';
 import { DESK, SITE } from './support/device';
 import { findOnMap, isColor, untilDrawn, type ColorTest } from './support/map-pixels';
 import { startMapServer } from './support/map-server';
+import { openReportForm } from './support/report-form';
 import { expect, test } from './support/test';
 
 const mapserv = program('mapserv');
@@ -15,7 +16,7 @@ const isHazard: ColorTest = (red, green, blue) => red > 220 && green < 110 && bl
 const openMap = (page: Page) => page.getByRole('tab', { name: 'Map' }).click();
 const heading = (page: Page) => page.getByRole('heading', { name: /in view$/ });
 
-test('Check 11, map layers: a WMS layer draws over the base map, and pins still open the report', async ({
+test('Acceptance check 11: a WMS layer draws over the base map, and pins still open the report', async ({
   page,
   server,
   signIn,
@@ -60,6 +61,7 @@ test('Check 11, map layers: a WMS layer draws over the base map, and pins still 
     await page.goBack();
     await toggle();
     await expect.poll(async () => (await findOnMap(page, isHazard)).count).toBe(0);
+    await expectAccessible(page);
   } finally {
     await wms.close();
   }
@@ -91,8 +93,6 @@ test.describe('at a desk', () => {
     await expect(heading(page)).toHaveText('3 reports in view');
     await expect(page.getByText('Not loading here.')).toHaveCount(2);
     const group = await untilDrawn(page, isCriticalPin, 500);
-    await expectAccessible(page);
-    await untilDrawn(page, isCriticalPin, 500);
     await page.mouse.click(group.x, group.y);
     await expect(heading(page)).toHaveText('2 reports in view');
 
@@ -102,6 +102,35 @@ test.describe('at a desk', () => {
     await page.getByRole('button', { name: 'Show my location' }).click();
     await untilDrawn(page, isMyLocation, 50);
     await expect(page.getByRole('link', { name: /Mudslide/ })).toHaveCount(2);
+  });
+});
+
+test.describe('with location denied', () => {
+  test.use({ permissions: [] });
+
+  test('a tap from far out places the pin and comes closer, and the pin can then be dragged', async ({
+    page,
+    signIn,
+  }) => {
+    await signIn('reporter');
+    await openReportForm(page);
+    const scale = page.getByText(/^\d+\skm$/);
+    const place = page.getByText(/^-?\d+\.\d{5}, -?\d+\.\d{5}$/);
+    const read = async (text: Locator) => (await text.innerText()).split(',').map(parseFloat);
+    const [farKm] = await read(scale);
+
+    await page.getByRole('application').click();
+    await expect.poll(async () => (await read(scale))[0]).toBeLessThan(farKm! / 3);
+
+    const [tappedLat, tappedLng] = await read(place);
+    const pin = page.getByRole('img', { name: 'Report position' });
+    await pin.hover();
+    const { x, y } = (await pin.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(x + 70, y - 10, { steps: 3 });
+    await page.mouse.up();
+    await expect.poll(async () => (await read(place))[0]).toBeGreaterThan(tappedLat!);
+    expect((await read(place))[1]).toBeGreaterThan(tappedLng!);
   });
 });
 

@@ -1,11 +1,13 @@
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { addOfflineSupport } from '../apps/mobile/web/offline-support.mjs';
 import { untilKeptOffline } from './support/offline';
 import { expect, test as base } from './support/test';
 
 const BUILD = process.env.WEB_DIR ?? join(import.meta.dirname, '../apps/mobile/dist');
+
+const edit = async (path: string, text: string, replacement: string) =>
+  writeFile(path, (await readFile(path, 'utf8')).replace(text, replacement));
 
 const test = base.extend({
   // A copy, so that the test can release a new version.
@@ -42,10 +44,8 @@ test('after one visit a deep link opens offline with its map and fonts, and a ne
   expect(missed).toEqual([]);
   await context.setOffline(false);
 
-  const index = join(settings.WEB_DIR!, 'index.html');
-  await writeFile(index, (await readFile(index, 'utf8')).replace('<body>', '<body data-version="2">'));
-  await rm(join(settings.WEB_DIR!, 'sw.js'));
-  await addOfflineSupport(settings.WEB_DIR!);
+  await edit(join(settings.WEB_DIR!, 'index.html'), '<body>', '<body data-version="2">');
+  await edit(join(settings.WEB_DIR!, 'sw.js'), 'url:"index.html",revision:"', '$&2');
   const hasWaitingVersion = async () => {
     const registration = await navigator.serviceWorker.ready;
     await registration.update();

@@ -33,6 +33,7 @@ function phoneProject({ watchPlugins, ...preset }, platform) {
 }
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     phoneProject(getIOSPreset(), 'ios'),

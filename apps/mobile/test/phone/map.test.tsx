@@ -6,8 +6,8 @@ import { SiteMap } from '@/components/shared/map/site-map';
 
 // The library's own JavaScript runs, so what is checked is what its native views would be given.
 jest.useFakeTimers();
-// Both platforms have this event, but the library's stand-in lacks it.
-NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
+// Both platforms have these events, but the library's stand-in lacks them.
+for (const event of ['MapLoadingError', 'CameraChanged']) NativeModules.RNMBXModule.EventTypes[event] = event;
 
 const SITE = { lat: 22.336, lng: 103.844 };
 const REPORTS = { pins: [{ id: 'r1', ...SITE, type: 'crack', urgency: 'high' }], cells: [] };
@@ -99,4 +99,24 @@ test('the view is reported when the map comes to rest, also across the antimerid
   await show({ onViewChange });
   await mapEvent('MapIdle', { properties: { zoom: 6, bounds: { sw: [177, -19], ne: [-178, -16] } } });
   expect(onViewChange).toHaveBeenCalledWith({ west: 177, south: -19, east: 182, north: -16 });
+});
+
+test('the view is reported even while tiles keep the map from falling idle', async () => {
+  const onViewChange = jest.fn();
+  await show({ onViewChange });
+  for (const east of [104, 105]) {
+    const payload = { properties: { zoom: 8, bounds: { sw: [103, 22], ne: [east, 23] } } };
+    native('MapView').onCameraChanged({ nativeEvent: { payload } });
+  }
+  await pass(300);
+  expect(onViewChange.mock.calls).toEqual([[{ west: 103, south: 22, east: 105, north: 23 }]]);
+});
+
+test('pins are on a source with no labels, so they draw when the font cannot be fetched', async () => {
+  await show({ reports: REPORTS });
+  expect(natives('CircleLayer').map(({ props }) => props.sourceID)).toEqual(['reports']);
+  expect(natives('SymbolLayer').map(({ props }) => props.sourceID)).toEqual([
+    'grid-labels',
+    'reports-labels',
+  ]);
 });

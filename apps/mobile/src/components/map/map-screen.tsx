@@ -17,7 +17,7 @@ import { useLayerChoice } from './use-layer-choice';
 import { useMapFocus } from './use-map-focus';
 import { useMapReports } from './use-map-reports';
 
-const USUAL_SHEET_REST_PT = 88;
+const USUAL_SHEET_REST_PT = 99;
 const ABOVE_CREDITS_PT = 32;
 
 const openReport = (id: string) => router.push(`/report/${id}`);

@@ -16,7 +16,7 @@ interface MapSheetProps extends PanelProps {
   onRestHeight: (height: number) => void;
 }
 
-const HANDLE_PT = 20;
+const HANDLE_PT = 12;
 
 export function MapSheet({ restHeight, onRestHeight, ...panel }: MapSheetProps) {
   const t = useMessages(mapMessages);
@@ -63,7 +63,7 @@ export function MapSheet({ restHeight, onRestHeight, ...panel }: MapSheetProps) 
 
 function Handle() {
   return (
-    <View className="items-center justify-center" style={{ height: HANDLE_PT }}>
+    <View className="items-center justify-end" style={{ height: HANDLE_PT }}>
       <View className="h-1 w-10 rounded-full bg-edge" />
     </View>
   );

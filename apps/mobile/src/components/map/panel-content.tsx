@@ -25,14 +25,14 @@ export function PanelHeading({ visible, action }: { visible: InView; action?: Re
   const formats = useFormats();
   const count = visible.pins.length + visible.grouped;
   return (
-    <View className="flex-row items-center pb-3 pl-4 pr-2">
-      <View className="flex-1 gap-1">
-        <Text role="heading" aria-level={1} variant="heading">
+    <View className="pb-3 pl-4 pr-2">
+      <View className="flex-row items-center">
+        <Text role="heading" aria-level={1} variant="heading" className="flex-1 py-1">
           {t.inView(count, formats.number(count))}
         </Text>
-        <UrgencyLegend />
+        {action}
       </View>
-      {action}
+      <UrgencyLegend />
     </View>
   );
 }

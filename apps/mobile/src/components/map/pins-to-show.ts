@@ -3,18 +3,27 @@ import type { ReportView } from '@landslide/sync';
 import type { Bounds } from '@/components/shared/map/map-props';
 import { contains } from './bounds';
 
-type HeldReport = Pin & Pick<ReportView, 'deleted' | 'receivedAt' | 'assessment'>;
+export function heldPinOf(report: Pin & Pick<ReportView, 'deleted' | 'receivedAt' | 'assessment'>) {
+  const { id, type, urgency, deleted, receivedAt, assessment } = report;
+  return {
+    pin: { id, ...siteOf(report, assessment), type, urgency },
+    deleted,
+    received: receivedAt !== null,
+  };
+}
 
 /** The server's pins with this device's reports laid over them, which may be newer or not yet sent. */
-export function pinsToShow(fromServer: Pins | undefined, held: readonly HeldReport[]): Pins {
+export function pinsToShow(
+  fromServer: Pins | undefined,
+  held: readonly ReturnType<typeof heldPinOf>[],
+): Pins {
   const { pins = [], cells = [] } = fromServer ?? {};
   const byId = new Map(pins.map((pin) => [pin.id, pin]));
-  for (const report of held) {
-    const { id, type, urgency, deleted, receivedAt, assessment } = report;
+  for (const { pin, deleted, received } of held) {
     // Cells already count whatever the server has received.
-    const isInACell = cells.length > 0 && receivedAt !== null && !byId.has(id);
-    if (deleted) byId.delete(id);
-    else if (!isInACell) byId.set(id, { id, ...siteOf(report, assessment), type, urgency });
+    const isInACell = cells.length > 0 && received;
+    if (deleted) byId.delete(pin.id);
+    else if (!isInACell) byId.set(pin.id, pin);
   }
   return { pins: [...byId.values()], cells };
 }

@@ -4,18 +4,18 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { Bounds } from '@/components/shared/map/map-props';
 import { useOffline } from '@/hooks/use-offline';
-import { useSnapshot } from '@/hooks/use-snapshot';
 import { client } from '@/lib/client';
 import { bboxAround } from './bounds';
 import { pinsToShow } from './pins-to-show';
+import { useHeldPins } from './use-held-pins';
 
 const REFRESH_MS = 30_000;
 
 /** The reports around the view: all that the person may see when online, and the device's own otherwise. */
 export function useMapReports(view: Bounds | null) {
-  const held = useSnapshot(({ reports }) => reports);
   const offline = useOffline();
   const focused = useIsFocused();
+  const held = useHeldPins(focused);
   const bbox = view ? bboxAround(view) : '';
   const { data, isError } = useQuery({
     queryKey: ['map-pins', bbox],

@@ -1,3 +1,4 @@
+import './configure-zod';
 import { client } from '../client';
 import { onForegroundChange } from '../foreground';
 import { network } from '../network';

@@ -78,30 +78,24 @@ export function overlayPart(layer: DrawnLayer, { blue }: Palette): ScenePart {
   };
 }
 
-export function gridParts(data: FeatureCollection, { quiet, scheme }: Palette, font: string): ScenePart[] {
-  const source = { type: 'geojson', data } as const;
-  return [
-    {
-      id: GRID_PART,
-      source,
-      layers: [{ type: 'line', paint: { 'line-color': quiet, 'line-opacity': 0.2 } }],
-    },
-    {
-      id: 'grid-labels',
-      source,
-      layers: [
-        {
-          type: 'symbol',
-          layout: {
-            'symbol-placement': 'line',
-            'text-field': ['get', 'label'],
-            'text-font': [font],
-            'text-size': 12,
-            'symbol-spacing': 400,
-          },
-          paint: { 'text-color': quiet, 'text-halo-color': MAP_COLORS[scheme].land, 'text-halo-width': 2 },
+export function gridPart(data: FeatureCollection, { quiet, scheme }: Palette, font: string): ScenePart {
+  return {
+    id: GRID_PART,
+    source: { type: 'geojson', data },
+    layers: [
+      { type: 'line', paint: { 'line-color': quiet, 'line-opacity': 0.2 } },
+      {
+        type: 'symbol',
+        filter: ['has', 'label'],
+        layout: {
+          'text-anchor': ['get', 'anchor'],
+          'text-offset': [0.3, 0],
+          'text-field': ['get', 'label'],
+          'text-font': [font],
+          'text-size': 12,
         },
-      ],
-    },
-  ];
+        paint: { 'text-color': quiet, 'text-halo-color': MAP_COLORS[scheme].land, 'text-halo-width': 2 },
+      },
+    ],
+  };
 }

@@ -4,12 +4,13 @@ import type { Focus, SiteMapProps } from './map-props';
 export const SITE_ZOOM = 15;
 export const MAX_ZOOM = 19;
 export const FLIGHT_MS = 600;
-export const CLUSTER_ZOOM_STEP = 2;
 export const WORLD: Focus = { center: { lat: 18, lng: 100 }, zoom: 1 };
 
 export const UNCOVERED = { top: 0, bottom: 0 };
 
 const FIT_MARGIN_PT = 72;
+const GROUP_ZOOM_STEP = 2;
+const PIN_ZOOM_STEP = 3;
 
 /** Keeps fitted bounds clear of the map's buttons and of whatever covers it. */
 export const fitPadding = ({ top, bottom }: SiteMapProps['covered'] = UNCOVERED) => ({
@@ -27,3 +28,12 @@ export const wrapLongitude = (lng: number) => lng - 360 * Math.round(lng / 360);
 export function positionOf([lng = 0, lat = 0]: readonly number[]): Position {
   return { lat: Number(lat.toFixed(6)), lng: Number(wrapLongitude(lng).toFixed(6)) };
 }
+
+export const closerToGroup = (group: readonly number[], zoom: number): Focus => ({
+  center: positionOf(group),
+  zoom: zoom + GROUP_ZOOM_STEP,
+});
+
+/** From far out a fingertip covers many kilometres, so each tap that places a pin also comes closer. */
+export const closerToPin = (center: Position, zoom: number): Focus | null =>
+  zoom < SITE_ZOOM - PIN_ZOOM_STEP ? { center, zoom: zoom + PIN_ZOOM_STEP } : null;

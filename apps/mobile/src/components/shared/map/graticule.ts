@@ -4,6 +4,8 @@ import type { Bounds } from './map-props';
 
 const LINES_ACROSS = 5;
 const MAX_LAT = 85;
+/** Labels run along the top and left edges, and stop this far short of a corner so that none is cut off. */
+const LABEL_SHARE = 0.2;
 
 /** The first of 1, 2 and 5 times a power of ten that keeps to a few lines across the view. */
 function stepFor(spanDegrees: number) {
@@ -28,17 +30,30 @@ export function graticule(view: Bounds | null): FeatureCollection {
   const reach = Math.min(1.5 * span, 180);
   const [west, east] = [middle - reach, middle + reach];
   const [south, north] = [Math.max(view.south - span, -MAX_LAT), Math.min(view.north + span, MAX_LAT)];
-  const line = (degrees: number, from: number[], to: number[]): Feature => ({
+  const line = (from: number[], to: number[]): Feature => ({
     type: 'Feature',
-    properties: { label: `${degrees.toFixed(decimals)}°` },
+    properties: {},
     geometry: { type: 'LineString', coordinates: [from, to] },
   });
+  const label = (degrees: number, coordinates: number[], anchor: string): Feature => ({
+    type: 'Feature',
+    properties: { label: `${degrees.toFixed(decimals)}°`, anchor },
+    geometry: { type: 'Point', coordinates },
+  });
+  const labelledEast = view.east - (view.east - view.west) * LABEL_SHARE;
+  const labelledNorth = view.north - (view.north - view.south) * LABEL_SHARE;
 
   return {
     type: 'FeatureCollection',
     features: [
-      ...multiples(step, west, east).map((lng) => line(wrapLongitude(lng), [lng, south], [lng, north])),
-      ...multiples(step, south, north).map((lat) => line(lat, [west, lat], [east, lat])),
+      ...multiples(step, west, east).map((lng) => line([lng, south], [lng, north])),
+      ...multiples(step, south, north).map((lat) => line([west, lat], [east, lat])),
+      ...multiples(step, view.west, labelledEast).map((lng) =>
+        label(wrapLongitude(lng), [lng, view.north], 'top-left'),
+      ),
+      ...multiples(step, view.south + step / 2, labelledNorth).map((lat) =>
+        label(lat, [view.west, lat], 'bottom-left'),
+      ),
     ],
   };
 }

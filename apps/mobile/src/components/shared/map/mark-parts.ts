@@ -21,7 +21,7 @@ function byUrgency(valueOf: (urgency: Urgency) => string | number): ExpressionSp
 }
 
 /** Pins that would overlap become one circle with their number, in the colour of the most urgent. */
-export function reportParts(data: FeatureCollection, palette: Palette, font: string): ScenePart[] {
+export function reportsPart(data: FeatureCollection, palette: Palette, font: string): ScenePart {
   const source: SceneSource = {
     type: 'geojson',
     data,
@@ -35,46 +35,37 @@ export function reportParts(data: FeatureCollection, palette: Palette, font: str
       ],
     },
   };
-  return [
-    {
-      id: REPORTS_PART,
-      source,
-      layers: [
-        {
-          type: 'circle',
-          layout: { 'circle-sort-key': ['get', 'rank'] },
-          paint: {
-            ...edge(palette.ink),
-            'circle-color': byUrgency((urgency) => PIN_COLORS[urgency].fill),
-            'circle-radius': [
-              'case',
-              IS_GROUP,
-              ['step', COUNT, 15, 100, 18, 1000, 22],
-              byUrgency((urgency) => PIN_RADIUS_PT[urgency]),
-            ],
-          },
+  return {
+    id: REPORTS_PART,
+    source,
+    layers: [
+      {
+        type: 'circle',
+        layout: { 'circle-sort-key': ['get', 'rank'] },
+        paint: {
+          ...edge(palette.ink),
+          'circle-color': byUrgency((urgency) => PIN_COLORS[urgency].fill),
+          'circle-radius': [
+            'case',
+            IS_GROUP,
+            ['step', COUNT, 15, 100, 18, 1000, 22],
+            byUrgency((urgency) => PIN_RADIUS_PT[urgency]),
+          ],
         },
-      ],
-    },
-    // On a source of their own: a phone fetches the font, and a source that waits for one draws nothing.
-    {
-      id: 'report-counts',
-      source,
-      layers: [
-        {
-          type: 'symbol',
-          filter: IS_GROUP,
-          layout: {
-            'text-field': ['to-string', COUNT],
-            'text-font': [font],
-            'text-size': 13,
-            'text-allow-overlap': true,
-          },
-          paint: { 'text-color': byUrgency((urgency) => PIN_COLORS[urgency].ink) },
+      },
+      {
+        type: 'symbol',
+        filter: IS_GROUP,
+        layout: {
+          'text-field': ['to-string', COUNT],
+          'text-font': [font],
+          'text-size': 13,
+          'text-allow-overlap': true,
         },
-      ],
-    },
-  ];
+        paint: { 'text-color': byUrgency((urgency) => PIN_COLORS[urgency].ink) },
+      },
+    ],
+  };
 }
 
 export function myLocationPart(position: Position, { blue }: Palette): ScenePart {

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { usePalette } from '@/theme/use-palette';
-import { gridParts, overlayPart } from './base-parts';
+import { gridPart, overlayPart } from './base-parts';
 import { graticule } from './graticule';
 import type { Bounds, SiteMapProps } from './map-props';
-import { myLocationPart, reportParts } from './mark-parts';
+import { myLocationPart, reportsPart } from './mark-parts';
 import { reportFeatures } from './report-features';
 
 /** What is drawn over the base map, from the bottom up. Unchanged parts keep their identity. */
@@ -15,13 +15,13 @@ export function useScene({ reports, layers, myLocation, onViewChange }: SiteMapP
     () => layers?.map((layer) => overlayPart(layer, palette)) ?? [],
     [layers, palette],
   );
-  const grid = useMemo(() => gridParts(graticule(view), palette, font), [view, palette, font]);
+  const grid = useMemo(() => gridPart(graticule(view), palette, font), [view, palette, font]);
   const me = useMemo(() => (myLocation ? [myLocationPart(myLocation, palette)] : []), [myLocation, palette]);
   const pins = useMemo(
-    () => (reports ? reportParts(reportFeatures(reports), palette, font) : []),
+    () => (reports ? [reportsPart(reportFeatures(reports), palette, font)] : []),
     [reports, palette, font],
   );
-  const marks = useMemo(() => [...grid, ...me, ...pins], [grid, me, pins]);
+  const marks = useMemo(() => [grid, ...me, ...pins], [grid, me, pins]);
 
   const viewChanged = (bounds: Bounds) => {
     // A map in a hidden tab has no size.

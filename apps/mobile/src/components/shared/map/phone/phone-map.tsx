@@ -1,11 +1,12 @@
-import { Camera, type CameraStop, type MapState, MapView, PointAnnotation } from '@rnmapbox/maps';
+import { Camera, type CameraStop, MapView, PointAnnotation } from '@rnmapbox/maps';
 import type { Feature } from 'geojson';
 import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/theme/use-palette';
 import { GRID_PART, ground, mapboxStyleOf, outlinePart } from '../base-parts';
 import {
-  CLUSTER_ZOOM_STEP,
+  closerToGroup,
+  closerToPin,
   fitPadding,
   FLIGHT_MS,
   lngLatOf,
@@ -23,6 +24,7 @@ import { PinMark } from '../pin-mark';
 import { tapTarget } from '../report-features';
 import { layerIdOf } from '../scene-part';
 import { useBaseStyle } from './use-base-style';
+import { useCameraRest } from './use-camera-rest';
 import { useFocus } from '../use-focus';
 import { useScene } from '../use-scene';
 
@@ -52,7 +54,7 @@ export function PhoneMap(props: SiteMapProps) {
   const { pin, pinUrgency, onPinMove, onReportPress, still, covered = UNCOVERED } = props;
   const palette = usePalette();
   const camera = useRef<Camera>(null);
-  const zoom = useRef(0);
+  const zoom = useRef(SITE_ZOOM);
   const { isOutline, ...styleEvents } = useBaseStyle();
   const { overlays, marks, viewChanged } = useScene(props, FONT);
   const base = useMemo(() => (isOutline ? [outlinePart(palette)] : []), [isOutline, palette]);
@@ -66,20 +68,25 @@ export function PhoneMap(props: SiteMapProps) {
     ({ features }: { features: Feature[] }) => {
       const target = tapTarget(features);
       if (target && 'reportId' in target) onReportPress?.(target.reportId);
-      else if (target)
-        move(stopOf({ center: positionOf(target.group), zoom: zoom.current + CLUSTER_ZOOM_STEP }));
+      else if (target) move(stopOf(closerToGroup(target.group, zoom.current)));
     },
     [onReportPress, move],
   );
 
-  function settled({ properties }: MapState) {
+  const cameraEvents = useCameraRest(({ properties }) => {
     const [west = 0, south = 0] = properties.bounds.sw;
     const [east = 0, north = 0] = properties.bounds.ne;
     zoom.current = properties.zoom;
     viewChanged({ west, south, east: east < west ? east + 360 : east, north });
-  }
+  });
 
-  const placePin = ({ geometry }: Feature<GeoJSON.Point>) => onPinMove?.(positionOf(geometry.coordinates));
+  function tapped({ geometry }: Feature<GeoJSON.Point>) {
+    if (!onPinMove) return;
+    const position = positionOf(geometry.coordinates);
+    onPinMove(position);
+    const closer = closerToPin(position, zoom.current);
+    if (closer) move(stopOf(closer));
+  }
 
   return (
     <>
@@ -96,6 +103,7 @@ export function PhoneMap(props: SiteMapProps) {
             }
           : { styleURL: `mapbox://styles/mapbox/${mapboxStyleOf(palette)}` })}
         {...styleEvents}
+        {...cameraEvents}
         style={StyleSheet.absoluteFill}
         projection="mercator"
         // A surface view ignores rounded corners and sheets, and a form must not scroll under a dragged map.
@@ -108,8 +116,7 @@ export function PhoneMap(props: SiteMapProps) {
         scaleBarPosition={{ left: 8, top: covered.top + 8 }}
         logoPosition={{ left: 8, bottom: covered.bottom + 8 }}
         attributionPosition={{ left: 96, bottom: covered.bottom + 8 }}
-        onPress={placePin}
-        onMapIdle={settled}
+        onPress={tapped}
       >
         <Camera
           ref={camera}
@@ -130,7 +137,7 @@ export function PhoneMap(props: SiteMapProps) {
             coordinate={lngLatOf(pin)}
             anchor={{ x: 0.5, y: 1 }}
             draggable={Boolean(onPinMove)}
-            onDragEnd={placePin}
+            onDragEnd={({ geometry }) => onPinMove?.(positionOf(geometry.coordinates))}
           >
             <PinMark urgency={pinUrgency} />
           </PointAnnotation>

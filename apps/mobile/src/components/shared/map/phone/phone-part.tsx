@@ -44,12 +44,7 @@ interface PhonePartProps {
   onPress?: (event: { features: Feature[] }) => void;
 }
 
-/** Memoised, since every render of a source turns all its features into text again. */
-export const PhonePart = memo(function PhonePart({
-  part: { id, source, layers },
-  below,
-  onPress,
-}: PhonePartProps) {
+function Source({ part: { id, source, layers }, below, onPress }: PhonePartProps) {
   const drawn = layers.map(({ type, paint, layout, filter, maxzoom }, index) => {
     const Layer = LAYERS[type];
     const layerId = layerIdOf(id, index);
@@ -83,5 +78,20 @@ export const PhonePart = memo(function PhonePart({
     >
       {drawn}
     </ShapeSource>
+  );
+}
+
+/**
+ * Labels get a copy of the source, because a phone fetches their font, and a source that is waiting for a
+ * font draws nothing. Memoised, since every render of a source turns all its features into text again.
+ */
+export const PhonePart = memo(function PhonePart({ part, ...props }: PhonePartProps) {
+  const labels = part.layers.filter(({ type }) => type === 'symbol');
+  const shapes = part.layers.filter(({ type }) => type !== 'symbol');
+  return (
+    <>
+      <Source part={{ ...part, layers: shapes }} {...props} />
+      {labels.length > 0 && <Source part={{ ...part, id: `${part.id}-labels`, layers: labels }} />}
+    </>
   );
 });

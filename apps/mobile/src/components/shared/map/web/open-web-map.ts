@@ -34,7 +34,7 @@ export function openWebMap(container: HTMLElement, props: SiteMapProps, palette:
   }
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  map.addControl(new ScaleControl({ maxWidth: 80 }));
+  map.addControl(new ScaleControl({ maxWidth: 130 }));
   // The view around the map is the named region; the canvas would be a second one, named in English.
   map.getCanvas().setAttribute('role', props.still ? 'img' : 'application');
   map.getCanvas().setAttribute('aria-label', props.label);

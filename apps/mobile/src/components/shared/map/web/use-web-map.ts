@@ -2,7 +2,7 @@ import type { Map as WebMap, MapMouseEvent } from 'maplibre-gl';
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import { usePalette } from '@/theme/use-palette';
 import { overlayPartId } from '../base-parts';
-import { CLUSTER_ZOOM_STEP, FLIGHT_MS, positionOf } from '../camera';
+import { closerToGroup, closerToPin, FLIGHT_MS, positionOf } from '../camera';
 import type { Bounds, SiteMapProps } from '../map-props';
 import { REPORTS_PART } from '../mark-parts';
 import { moveWebMap, openWebMap } from './open-web-map';
@@ -43,14 +43,14 @@ export function useWebMap(
     // A click on the pin itself would otherwise move it to its own head.
     if (originalEvent.target !== map.getCanvas()) return;
     const target = targetAt(map, point);
-    if (!target) props.onPinMove?.(positionOf(lngLat.toArray()));
-    else if ('reportId' in target) props.onReportPress?.(target.reportId);
-    else
-      moveWebMap(
-        map,
-        { center: positionOf(target.group), zoom: map.getZoom() + CLUSTER_ZOOM_STEP },
-        FLIGHT_MS,
-      );
+    if (target && 'reportId' in target) return props.onReportPress?.(target.reportId);
+    let closer = target && closerToGroup(target.group, map.getZoom());
+    if (!target && props.onPinMove) {
+      const position = positionOf(lngLat.toArray());
+      props.onPinMove(position);
+      closer = closerToPin(position, map.getZoom());
+    }
+    if (closer) moveWebMap(map, closer, FLIGHT_MS);
   });
   const failed = useEffectEvent((event: object) => {
     const layer = props.layers?.find((one) => 'sourceId' in event && event.sourceId === overlayPartId(one));

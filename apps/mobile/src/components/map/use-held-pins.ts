@@ -1,0 +1,33 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { client } from '@/lib/client';
+import { heldPinOf } from './pins-to-show';
+
+const AT_MOST_EVERY_MS = 1000;
+
+const readPins = () => client.getSnapshot().reports.map(heldPinOf);
+
+/**
+ * The device's reports as pins, followed while `wanted`. The snapshot changes with every piece of a photo
+ * and every report of a download, and each new set of pins has to be clustered again.
+ */
+export function useHeldPins(wanted: boolean) {
+  const [pins, setPins] = useState(readPins);
+
+  useEffect(() => {
+    if (!wanted) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const refresh = () => {
+      timer = undefined;
+      setPins((shown) => replaceEqualDeep(shown, readPins()));
+    };
+    refresh();
+    const stop = client.subscribe(() => (timer ??= setTimeout(refresh, AT_MOST_EVERY_MS)));
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [wanted]);
+
+  return pins;
+}
