@@ -3,14 +3,20 @@ const { withNativeWind } = require('nativewind/metro');
 const { readBuildSettings } = require('./plugins/build-settings');
 
 const config = getDefaultConfig(__dirname);
+const settings = readBuildSettings(process.env);
 
 // The settings are inlined into the bundle, where Metro's cache would not see them change.
-config.cacheVersion = JSON.stringify(readBuildSettings(process.env));
+config.cacheVersion = JSON.stringify(settings);
 
 // A module is run when it is first used, so start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Libraries make errors as they load. With the bundle's own frame on the stack, V8 may parse all of it again to place them.
+if (settings.forBrowser) {
+  config.serializer.getRunModuleStatement = (id) => `queueMicrotask(() => __r(${JSON.stringify(id)}));`;
+}
 
 // Metro keeps whatever an index file names. For zod that is 300 kB of translations, and the app words its own errors.
 const UNUSED_IN_ZOD = /\/(locales\/index|from-json-schema)\.c?js$/;

@@ -2,7 +2,7 @@ import { isManager } from '@landslide/domain';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { ExpiredSignIn } from '@/components/shared/expired-sign-in';
 import { Button } from '@/components/ui/button';
@@ -12,6 +12,7 @@ import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
+import { useMinute } from '@/hooks/use-minute';
 import { useUser } from '@/hooks/use-session';
 import { homeMessages } from '@/messages/home';
 import { DeviceWarnings } from './device-warnings';
@@ -23,7 +24,7 @@ import { StatusCounts } from './status-counts';
 
 function Greeting({ name }: { name: string }) {
   const t = useMessages(homeMessages);
-  const [hour] = useState(() => new Date().getHours());
+  const hour = new Date(useMinute()).getHours();
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
@@ -63,6 +64,8 @@ function NewReportCard() {
 
 export function HomeScreen() {
   const user = useUser();
+  // New report is painted, and can be tapped, before the rest is built.
+  const whole = useDeferredValue(true, false);
   if (!user) return null;
 
   return (
@@ -70,13 +73,17 @@ export function HomeScreen() {
       <Greeting name={user.displayName} />
       <OfflineBanner />
       <NewReportCard />
-      <ExpiredSignIn />
-      <InterruptedForm />
-      <DeviceWarnings />
-      {isManager(user) && <ReviewCard />}
-      <OutboxCard />
-      <StatusCounts />
-      <HomeLinks />
+      {whole && (
+        <>
+          <ExpiredSignIn />
+          <InterruptedForm />
+          <DeviceWarnings />
+          {isManager(user) && <ReviewCard />}
+          <OutboxCard />
+          <StatusCounts />
+          <HomeLinks />
+        </>
+      )}
     </Screen>
   );
 }

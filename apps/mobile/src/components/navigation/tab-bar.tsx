@@ -24,11 +24,12 @@ const SPRING = { damping: 15, stiffness: 400, mass: 0.8, useNativeDriver: Platfo
 interface TabProps {
   label: string;
   icon: IconType;
+  rail: boolean;
   selected: boolean;
   onPress: () => void;
 }
 
-function Tab({ label, icon, selected, onPress }: TabProps) {
+function Tab({ label, icon, rail, selected, onPress }: TabProps) {
   const [scale] = useState(() => new Animated.Value(1));
   const still = useReducedMotion();
   const tone = selected ? 'green' : 'quiet';
@@ -45,9 +46,13 @@ function Tab({ label, icon, selected, onPress }: TabProps) {
       role="tab"
       aria-selected={selected}
       onPress={press}
-      className="min-h-[60px] flex-1 items-center justify-center gap-1"
+      className={`items-center justify-center gap-1 ${rail ? 'min-h-[72px] min-w-24 px-2' : 'min-h-[60px] flex-1'}`}
     >
-      {selected && <View className="absolute top-0 h-[3px] w-8 rounded-b-full bg-green" />}
+      {selected && (
+        <View
+          className={`absolute rounded-full bg-green ${rail ? 'left-0 h-10 w-[3px]' : 'top-0 h-[3px] w-8'}`}
+        />
+      )}
       <Animated.View style={{ transform: [{ scale }] }}>
         <Icon icon={icon} size={22} tone={tone} />
       </Animated.View>
@@ -58,16 +63,24 @@ function Tab({ label, icon, selected, onPress }: TabProps) {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+/** Along the bottom, or as a rail down the side of a wide window. */
+export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & { rail: boolean }) {
   const t = useMessages(navigationMessages);
   return (
-    <View role="navigation" className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-readable flex-row self-center">
+    <View
+      role="navigation"
+      className={`border-line bg-card ${rail ? 'border-r' : 'border-t'}`}
+      style={
+        rail ? { paddingTop: insets.top + 8, paddingLeft: insets.left } : { paddingBottom: insets.bottom }
+      }
+    >
+      <View role="tablist" className={rail ? 'flex-col gap-1' : 'flex-row'}>
         {TABS.map(({ name, icon }) => (
           <Tab
             key={name}
             label={t.tabs[name]}
             icon={icon}
+            rail={rail}
             selected={state.routes[state.index]?.name === name}
             onPress={() => navigation.navigate(name)}
           />

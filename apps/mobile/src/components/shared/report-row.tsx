@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormats } from '@/hooks/use-formats';
 import { useMessages } from '@/hooks/use-messages';
+import { useMinute } from '@/hooks/use-minute';
 import { useReportTitle } from '@/hooks/use-report-title';
 import { deliveryMessages } from '@/messages/delivery';
 import { usePalette } from '@/theme/use-palette';
@@ -35,6 +36,7 @@ export const ReportRow = memo(function ReportRow({ report, selected, onPress = o
   const formats = useFormats();
   const palette = usePalette();
   const titleOf = useReportTitle();
+  useMinute();
   const view = 'delivery' in report ? report : null;
   const delivery = view?.delivery ?? DELIVERED;
   const standing = useStanding(delivery);

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useMessages } from '@/hooks/use-messages';
+import { useWide } from '@/hooks/use-wide';
 import { commonMessages } from '@/messages/common';
 import { IconButton } from './icon-button';
 import { KeyboardRoom } from './keyboard-room';
@@ -62,13 +63,19 @@ interface Props extends HeaderProps {
 
 export function Screen({ footer, scroll = true, wide, inTabs, contours, children, ...header }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const aboveTabBar = !useWide() && inTabs;
   const column = `w-full self-center ${wide ? 'max-w-spread' : 'max-w-readable'}`;
 
   return (
     <View
       role="main"
       className="flex-1 bg-page"
-      style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+      style={{
+        paddingTop: top,
+        paddingBottom: aboveTabBar ? 0 : bottom,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
     >
       {contours && <WaveContours count={10} />}
       <KeyboardRoom>

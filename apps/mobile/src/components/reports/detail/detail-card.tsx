@@ -26,10 +26,11 @@ export function DetailCard({ title, icon, tone, children }: CardProps) {
 export function Entry({ name, value, figure }: { name: string; value?: string | null; figure?: boolean }) {
   if (!value) return null;
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
       <Text variant="small" tone="quiet" className="shrink">
         {name}
       </Text>
+      <View className="h-px grow bg-line/60" />
       <Text selectable variant={figure ? 'figure' : 'body'} className="shrink">
         {value}
       </Text>

@@ -53,13 +53,13 @@ export function RainCard({ rain }: { rain: Rain }) {
         {SPANS.map((span) => (
           <View
             key={span}
-            className="min-w-[124px] grow flex-row flex-wrap items-baseline justify-between gap-x-2 rounded-control bg-recess px-2.5 py-2"
+            className="min-w-[124px] grow basis-2/5 flex-row flex-wrap items-baseline justify-between gap-x-2 rounded-control bg-recess px-2.5 py-2"
           >
             <Text variant="caption" tone="quiet">
               {t.rainSpans[span]}
             </Text>
             <Text variant="figure">
-              {rain[span] === null ? unknown : `${formats.number(rain[span], rain[span] < 10 ? 1 : 0)} mm`}
+              {rain[span] === null ? unknown : `${formats.number(rain[span], rain[span] < 100 ? 1 : 0)} mm`}
             </Text>
           </View>
         ))}

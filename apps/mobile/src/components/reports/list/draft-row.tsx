@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useAction } from '@/hooks/use-action';
 import { useFormats } from '@/hooks/use-formats';
 import { useMessages } from '@/hooks/use-messages';
+import { useMinute } from '@/hooks/use-minute';
 import { useReportTitle } from '@/hooks/use-report-title';
 import { client } from '@/lib/client';
 import { commonMessages } from '@/messages/common';
@@ -23,6 +24,7 @@ export function DraftRow({ draft: { id, savedAt, fields } }: { draft: Draft }) {
   const common = useMessages(commonMessages);
   const formats = useFormats();
   const titleOf = useReportTitle();
+  useMinute();
   const { type, otherText } = fields;
   const urgency = urgencyOfDraft(fields);
 

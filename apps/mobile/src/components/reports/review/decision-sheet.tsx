@@ -17,7 +17,7 @@ export type Move = Exclude<FiledStatus, 'queued'>;
 export const MOVE_TONES = {
   verified: 'green',
   rejected: 'red',
-  resolved: 'blue',
+  resolved: 'gold',
   submitted: 'amber',
 } as const;
 
