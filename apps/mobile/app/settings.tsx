@@ -1,5 +1,5 @@
 import { lazyView } from '@/components/ui/lazy-view';
 
 export default lazyView(() =>
-  import('@/components/settings/settings-screen').then((loaded) => loaded.SettingsScreen),
+  import('@/components/settings/settings-screen').then((loaded) => loaded.PersonalSettings),
 );

@@ -51,6 +51,7 @@ export const searchMessages = defineMessages({
     byCommune: 'By commune',
     showMore: (count: number) => `Show ${count} more`,
     results: 'Newest first',
+    olderReports: 'Show older reports',
     noMatch: 'No report matches',
     noMatchDetail: 'Try fewer words, or clear the filters.',
     noReports: 'No reports yet',
@@ -104,6 +105,7 @@ export const searchMessages = defineMessages({
     byCommune: 'Theo xã',
     showMore: (count) => `Xem thêm ${count}`,
     results: 'Mới nhất trước',
+    olderReports: 'Xem báo cáo cũ hơn',
     noMatch: 'Không có báo cáo nào phù hợp',
     noMatchDetail: 'Hãy thử ít từ hơn, hoặc bỏ lọc.',
     noReports: 'Chưa có báo cáo nào',
@@ -116,6 +118,7 @@ export const exportMessages = defineMessages({
     title: 'Export',
     filtered: 'Each file holds the reports on the server that match the current filters.',
     unfiltered: 'Each file covers all reports on the server.',
+    noDistance: 'Your location is not known, so the file is not limited by distance.',
     semicolons: 'Semicolons in CSV',
     semicolonsHint: 'For a spreadsheet that writes decimals with a comma',
     files: {
@@ -132,6 +135,7 @@ export const exportMessages = defineMessages({
     title: 'Xuất dữ liệu',
     filtered: 'Mỗi tệp gồm các báo cáo trên máy chủ khớp với bộ lọc hiện tại.',
     unfiltered: 'Mỗi tệp gồm mọi báo cáo trên máy chủ.',
+    noDistance: 'Chưa biết vị trí của bạn, nên tệp không được lọc theo khoảng cách.',
     semicolons: 'Dùng dấu chấm phẩy trong CSV',
     semicolonsHint: 'Cho bảng tính viết số thập phân bằng dấu phẩy',
     files: {

@@ -25,7 +25,7 @@ export const settingsMessages = defineMessages({
     privacyLines: [
       {
         title: 'What is collected',
-        text: 'Your e-mail address, name and organisation, and what you put in a report: its words, photos, position and time.',
+        text: 'Your e-mail address, name and organisation, and what you put in a report: its words, photos, position and time. Crash reports, where they are turned on, hold no report text or position.',
       },
       {
         title: 'Who sees it',
@@ -73,7 +73,7 @@ export const settingsMessages = defineMessages({
     privacyLines: [
       {
         title: 'Thông tin được thu thập',
-        text: 'Địa chỉ e-mail, họ tên, đơn vị của bạn và những gì bạn ghi vào báo cáo: nội dung, ảnh, vị trí và thời gian.',
+        text: 'Địa chỉ e-mail, họ tên, đơn vị của bạn và những gì bạn ghi vào báo cáo: nội dung, ảnh, vị trí và thời gian. Báo cáo lỗi ứng dụng, nếu được bật, không chứa nội dung hay vị trí báo cáo.',
       },
       {
         title: 'Ai xem được',

@@ -8,11 +8,26 @@ import { CountBars, type Bar } from './count-bars';
 
 const largestFirst = (bars: Bar[]) => bars.sort((one, other) => other.count - one.count);
 
+/** Areas that share a name are told apart by their codes. */
+function areaBars({ areas, byArea }: Summary, wantedLevel: number): Bar[] {
+  const atLevel = Object.entries(areas).filter(([, { level }]) => level === wantedLevel);
+  const uses = new Map<string, number>();
+  for (const [, { name }] of atLevel) uses.set(name, (uses.get(name) ?? 0) + 1);
+  return largestFirst(
+    atLevel.map(([key, { name }]) => ({
+      key,
+      label: uses.get(name) === 1 ? name : `${name} (${key})`,
+      count: byArea[key] ?? 0,
+      tone: 'neutral',
+    })),
+  );
+}
+
 export function Breakdown({ summary }: { summary: Summary }) {
   const t = useMessages(searchMessages);
   const common = useMessages(commonMessages);
   const language = useLanguage();
-  const { total, byType, byUrgency, byStatus, byArea } = summary;
+  const { total, byType, byUrgency, byStatus } = summary;
 
   const types = PHENOMENON_TYPES.map((key): Bar => ({
     key,
@@ -32,18 +47,14 @@ export function Breakdown({ summary }: { summary: Summary }) {
     count: byStatus[key] ?? 0,
     tone: STATUS_TONES[key],
   }));
-  const areasAt = (wanted: number) =>
-    Object.entries(summary.areas)
-      .filter(([, { level }]) => level === wanted)
-      .map(([key, { name }]): Bar => ({ key, label: name, count: byArea[key] ?? 0, tone: 'neutral' }));
 
   return (
     <>
       <CountBars title={t.byType} bars={largestFirst(types)} total={total} />
       <CountBars title={t.byUrgency} bars={urgencies} total={total} />
       <CountBars title={t.byStatus} bars={statuses} total={total} />
-      <CountBars title={t.byArea} bars={largestFirst(areasAt(1))} total={total} />
-      <CountBars title={t.byCommune} bars={largestFirst(areasAt(2))} total={total} />
+      <CountBars title={t.byArea} bars={areaBars(summary, 1)} total={total} />
+      <CountBars title={t.byCommune} bars={areaBars(summary, 2)} total={total} />
     </>
   );
 }

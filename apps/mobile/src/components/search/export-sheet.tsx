@@ -1,15 +1,10 @@
-import {
-  EXPORT_FILES,
-  exportPath,
-  filterParams,
-  type ExportFile,
-  type ReportFilters,
-} from '@landslide/domain';
+import { EXPORT_FILES, exportPath, filterParams, type ExportFile, type Position } from '@landslide/domain';
 import { useMutation } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Callout } from '@/components/ui/callout';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Row, RowGroup } from '@/components/ui/row-group';
@@ -22,16 +17,23 @@ import { download } from '@/lib/transfers/download';
 import { commonMessages } from '@/messages/common';
 import { exportMessages } from '@/messages/search';
 import { usePalette } from '@/theme/use-palette';
+import { filtersOf, type Choices } from './choices';
 
 const FILES = Object.keys(EXPORT_FILES) as ExportFile[];
 
-export function ExportSheet({ filters, onClose }: { filters: ReportFilters; onClose: () => void }) {
+interface Props {
+  choices: Choices;
+  position: Position | null;
+  onClose: () => void;
+}
+
+export function ExportSheet({ choices, position, onClose }: Props) {
   const t = useMessages(exportMessages);
   const { loading } = useMessages(commonMessages);
   const errorText = useErrorText();
   const palette = usePalette();
   const [semicolons, setSemicolons] = useState(false);
-  const params = filterParams(filters);
+  const params = filterParams(filtersOf(choices, position));
 
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: (file: ExportFile) =>
@@ -48,6 +50,7 @@ export function ExportSheet({ filters, onClose }: { filters: ReportFilters; onCl
       <Text variant="small" tone="quiet">
         {Object.keys(params).length > 0 ? t.filtered : t.unfiltered}
       </Text>
+      {choices.km !== null && !position && <Callout tone="amber" message={t.noDistance} />}
       <RowGroup>
         {FILES.map((file) => (
           <Row

@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { ReportRow } from '@/components/shared/report-row';
+import { Button } from '@/components/ui/button';
 import { Eyebrow } from '@/components/ui/eyebrow';
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui/states';
 import { useMessages } from '@/hooks/use-messages';
@@ -15,9 +16,11 @@ interface Props {
   header?: ReactNode;
 }
 
-function ListEnd({ search: { findings, error, hasMore, retry }, filtered }: Props) {
+function ListEnd({ search: { findings, error, hasMore, isFetching, loadMore, retry }, filtered }: Props) {
   const t = useMessages(searchMessages);
   if (error) return <ErrorView error={error} onRetry={retry} />;
+  // The list tells of its end only once, which may have been during a refresh.
+  if (hasMore && !isFetching) return <Button variant="outline" label={t.olderReports} onPress={loadMore} />;
   if (!findings || hasMore) return <LoadingView rows={findings ? 1 : 4} />;
   if (findings.reports.length > 0) return null;
   return filtered ? (

@@ -71,9 +71,7 @@ export function SearchScreen() {
           <ResultList search={search} filtered={filtered} header={!wide && controls} />
         </View>
       </View>
-      {exporting && (
-        <ExportSheet filters={filtersOf(choices, position)} onClose={() => setExporting(false)} />
-      )}
+      {exporting && <ExportSheet choices={choices} position={position} onClose={() => setExporting(false)} />}
     </Screen>
   );
 }

@@ -69,6 +69,7 @@ export function useFindings(filters: ReportFilters) {
     isStale: inReach && search.isPlaceholderData,
     error: inReach ? search.error : null,
     hasMore,
+    isFetching: search.isFetching,
     loadMore: () => hasMore && !search.isFetching && !search.isError && void search.fetchNextPage(),
     retry: () => (search.isFetchNextPageError ? search.fetchNextPage() : search.refetch()),
   };

@@ -36,7 +36,7 @@ function LanguageGroup() {
   );
 }
 
-export function SettingsScreen() {
+export function PersonalSettings() {
   const t = useMessages(settingsMessages);
   const user = useUser();
   if (!user) return null;

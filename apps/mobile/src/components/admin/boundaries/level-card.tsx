@@ -13,7 +13,7 @@ import { adminMessages } from '@/messages/admin';
 import { boundaryMessages } from '@/messages/admin-feeds';
 import { commonMessages } from '@/messages/common';
 import { RecordCard } from '../parts/record-card';
-import { useRemoval } from '../parts/use-removal';
+import { RemoveButton } from '../parts/remove-button';
 import { deleteBoundaries, readFields, type Level } from './boundaries';
 import { FieldsSheet } from './fields-sheet';
 import { UploadProgress } from './progress-line';
@@ -49,14 +49,6 @@ export function LevelCard({ level, stored }: { level: Level; stored: AreaLevel |
   const { deleteQuestion } = useMessages(adminMessages);
   const formats = useFormats();
   const { pick, read, isPending, sent, problem, reset } = useFileReading();
-  const removal = useRemoval({
-    question: {
-      title: deleteQuestion(t.levels[level]),
-      message: t.deleteDetail,
-      confirmLabel: common.delete,
-    },
-    remove: () => deleteBoundaries(level),
-  });
 
   const lines = stored && [
     t.loaded(stored.areas, formats.date(stored.uploadedAt)),
@@ -79,12 +71,13 @@ export function LevelCard({ level, stored }: { level: Level; stored: AreaLevel |
           onPress={pick}
         />
         {stored && (
-          <Button
-            variant="outline"
-            tone="red"
-            label={common.delete}
-            busy={removal.busy}
-            onPress={removal.run}
+          <RemoveButton
+            question={{
+              title: deleteQuestion(t.levels[level]),
+              message: t.deleteDetail,
+              confirmLabel: common.delete,
+            }}
+            remove={() => deleteBoundaries(level)}
           />
         )}
       </RecordCard>

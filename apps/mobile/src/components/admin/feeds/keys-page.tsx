@@ -3,7 +3,6 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shared/loaded';
-import { Button } from '@/components/ui/button';
 import { Fact } from '@/components/ui/pill';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -14,7 +13,7 @@ import { keyMessages } from '@/messages/admin-feeds';
 import { AdminPage } from '../parts/admin-page';
 import { PAGE_ICONS } from '../parts/page-icons';
 import { RecordCard } from '../parts/record-card';
-import { useRemoval } from '../parts/use-removal';
+import { RemoveButton } from '../parts/remove-button';
 import { Copyable } from './copyable';
 import { KeySheet } from './key-sheet';
 import { revokeKey, useFeedKeys } from './keys';
@@ -23,10 +22,6 @@ import { SecretPage } from './secret-page';
 function KeyCard({ id, name, photos, ending, createdAt }: ListedFeedKey) {
   const t = useMessages(keyMessages);
   const formats = useFormats();
-  const revoke = useRemoval({
-    question: { title: t.revokeQuestion(name), message: t.revokeDetail, confirmLabel: t.revoke },
-    remove: () => revokeKey(id),
-  });
 
   return (
     <RecordCard
@@ -34,7 +29,10 @@ function KeyCard({ id, name, photos, ending, createdAt }: ListedFeedKey) {
       mark={photos && <Fact icon={ImageIcon} tone="amber" label={t.photos} />}
       lines={[t.made(ending, formats.date(createdAt))]}
     >
-      <Button variant="outline" tone="red" label={t.revoke} busy={revoke.busy} onPress={revoke.run} />
+      <RemoveButton
+        question={{ title: t.revokeQuestion(name), message: t.revokeDetail, confirmLabel: t.revoke }}
+        remove={() => revokeKey(id)}
+      />
     </RecordCard>
   );
 }

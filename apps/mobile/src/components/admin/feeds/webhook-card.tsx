@@ -12,7 +12,7 @@ import { commonMessages } from '@/messages/common';
 import { confirm } from '@/store/confirm';
 import { showToast } from '@/store/toast';
 import { RecordCard } from '../parts/record-card';
-import { useRemoval } from '../parts/use-removal';
+import { RemoveButton } from '../parts/remove-button';
 import { deleteWebhook, resend } from './webhooks';
 
 const STATE_MARKS = {
@@ -34,10 +34,6 @@ export function WebhookCard({ id, url, waiting, lastError, lastDeliveredAt, next
     await resend(id, { all });
     showToast({ title: t.resending, tone: 'blue' });
   });
-  const removal = useRemoval({
-    question: { title: t.deleteQuestion, message: url, confirmLabel: common.delete },
-    remove: () => deleteWebhook(id),
-  });
 
   return (
     <RecordCard
@@ -53,13 +49,10 @@ export function WebhookCard({ id, url, waiting, lastError, lastDeliveredAt, next
     >
       {failing && <Button className="grow" label={t.resend} onPress={() => sendAgain.run(false)} />}
       <Button className="grow" variant="outline" label={t.resendAll} onPress={() => sendAgain.run(true)} />
-      <Button
+      <RemoveButton
         className="grow"
-        variant="outline"
-        tone="red"
-        label={common.delete}
-        busy={removal.busy}
-        onPress={removal.run}
+        question={{ title: t.deleteQuestion, message: url, confirmLabel: common.delete }}
+        remove={() => deleteWebhook(id)}
       />
     </RecordCard>
   );
