@@ -140,6 +140,13 @@ test('Re-assignment shows its progress, and a restarted server finishes it', asy
   expect(await byArea()).toEqual({ '02': total });
 });
 
+test('Progress also ends when the reports fill the last batch exactly and none needs a change', async () => {
+  const { server, admin } = await setUp();
+  const outside = await admin.file({ lat: 0, lng: 0 });
+  await copyReport(server.db, outside.id, Array(REPORTS_A_BATCH - 1).fill(outside));
+  expect((await admin.put(`/areas/1${FIELDS}`, PROVINCES)).body.progress).toBeNull();
+});
+
 test('A report filed by a process that still holds the old boundaries is put right', async () => {
   const { server, admin, byArea } = await setUp();
   await admin.put(`/areas/1${FIELDS}`, PROVINCES);

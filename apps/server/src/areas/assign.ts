@@ -69,7 +69,7 @@ export async function assignBatch(context: Context): Promise<boolean> {
     });
     if (corrections.length > 0) await correct(trx, context, corrections);
 
-    const isCaughtUp = progress.is_caught_up || rows.length < REPORTS_A_BATCH;
+    const isCaughtUp = progress.is_caught_up || !more || rows.length < REPORTS_A_BATCH;
     await trx
       .updateTable('area_assignment')
       .set({ cursor, done: Math.min(progress.done + rows.length, progress.total), is_caught_up: isCaughtUp })

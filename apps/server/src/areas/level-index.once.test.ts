@@ -9,7 +9,7 @@ async function finderOf(polygonsByCode: Record<string, number[][][][]>) {
     for (const [code, polygons] of Object.entries(polygonsByCode))
       yield { area: { level: 1, code, name: code }, polygons: polygons as Polygon[] };
   }
-  const find = await indexLevel(areas());
+  const { find } = await indexLevel(areas());
   return (lng: number, lat: number) => find({ lat, lng })?.code;
 }
 

@@ -9,6 +9,8 @@ const AREAS_A_READ = 20;
 export interface AreaLocator {
   /** At most one area a level. Called inside transactions, so it answers from memory. */
   locate(position: Position): ReportArea[];
+  /** The code itself for an area that is no longer there. */
+  nameOf(code: string): string;
   /** Reads each level that any process has replaced or removed since the last call. */
   refresh(): Promise<void>;
   /** Whether memory holds exactly the levels that `db` does. */
@@ -55,7 +57,9 @@ export async function createAreaLocator(db: Db): Promise<AreaLocator> {
 
   await refresh();
   return {
-    locate: (position) => [...byUpload.values()].flatMap((find) => find(position) ?? []),
+    locate: (position) => [...byUpload.values()].flatMap((level) => level.find(position) ?? []),
+    nameOf: (code) =>
+      [...byUpload.values()].findLast(({ names }) => names.has(code))?.names.get(code) ?? code,
     refresh: () => inTurn(refresh),
     isCurrent,
   };

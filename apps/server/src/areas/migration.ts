@@ -24,6 +24,8 @@ export const areasMigration: Migration = [
     inner_lng double precision not null,
     primary key (level, code)
   )`,
+  // Compressing digits takes longer than all the rest of storing them.
+  `alter table areas alter geometry set storage external`,
   `create table area_assignment (
     cursor text,
     done integer not null,

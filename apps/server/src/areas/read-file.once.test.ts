@@ -28,7 +28,10 @@ test.each([
   ['geometry collections', collection(withGeometry(nested(8)))],
   ['the crs that QGIS writes', withCrs('urn:ogc:def:crs:OGC:1.3:CRS84')],
   ['an EPSG crs in degrees', withCrs('urn:ogc:def:crs:EPSG::4326')],
-  ['padded, decomposed text', collection(area('02 ', ' Lào Cai\u0000'.normalize('NFD'), square(103, 22)))],
+  [
+    'padded, decomposed text',
+    collection(area('02 ', ' Lào\u00a0\nCai\u0000'.normalize('NFD'), square(103, 22))),
+  ],
   ['one bare feature', LAO_CAI],
 ])('A file with %s reads as the clean one does', (_, file) => {
   expect(read(file)).toEqual([{ code: '02', name: 'Lào Cai', polygons: [[square(103, 22)]] }]);

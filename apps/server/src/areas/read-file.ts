@@ -49,7 +49,7 @@ function checkCrs(file: unknown): void {
 }
 
 const textOf = (value: unknown) =>
-  typeof value === 'string' || typeof value === 'number' ? cleanText(String(value)) : '';
+  typeof value === 'string' || typeof value === 'number' ? cleanText(String(value)).replace(/\s+/g, ' ') : '';
 
 function readFeature(feature: unknown, index: number): Boundary {
   const label = `Feature ${index + 1}`;

@@ -47,10 +47,15 @@ export function innerPoint(polygons: readonly Polygon[]): Position {
   const largest = polygons[sizes.indexOf(sizes.reduce((most, size) => Math.max(most, size)))] ?? [];
   const { west, south, north } = boxOf(largest);
   const lat = (south + north) / 2;
-  const crossings = largest
-    .flatMap((ring) => ring.map((point, index) => crossing(lat, ...(ring[index - 1] ?? point), ...point)))
-    .filter((lng) => !Number.isNaN(lng))
-    .sort((a, b) => a - b);
+  const crossings: number[] = [];
+  for (const ring of largest) {
+    ring.forEach((to, index) => {
+      const from = ring[index - 1] ?? to;
+      const lng = crossing(lat, from[0], from[1], to[0], to[1]);
+      if (!Number.isNaN(lng)) crossings.push(lng);
+    });
+  }
+  crossings.sort((a, b) => a - b);
 
   let widest = { from: west, to: west };
   for (let index = 0; index < crossings.length; index += 2) {

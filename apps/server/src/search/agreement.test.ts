@@ -51,7 +51,7 @@ const filters = fc
     from: sometimes(time),
     to: sometimes(time),
     near: sometimes(
-      fc.tuple(position, fc.constantFrom(0, 20, 75.5, 9000)).map(([at, km]) => ({ ...at, km })),
+      fc.tuple(position, fc.constantFrom(0, 20, 75.5, 4000, 9000)).map(([at, km]) => ({ ...at, km })),
     ),
     area: sometimes(fc.constantFrom('02', '03', '00101', '00303', '2')),
   })

@@ -21,7 +21,9 @@ const querySchema = filterQuerySchema.extend({
 });
 type Asking = Pick<FastifyRequest, 'caller'> & { query: z.output<typeof querySchema> };
 
-export const search: Subject = (app, { db, config: { timeZone } }) => {
+export const search: Subject = (app, context) => {
+  const { db } = context;
+  const { timeZone } = context.config;
   const config = { access: 'signed-in' } as const;
 
   function conditionOf(request: Asking) {
@@ -58,7 +60,10 @@ export const search: Subject = (app, { db, config: { timeZone } }) => {
         response: { 200: summarySchema },
       },
     },
-    (request) => readSummary(db, conditionOf(request)),
+    (request) => {
+      const { q, km } = request.query;
+      return readSummary(context, conditionOf(request), q !== undefined || km !== undefined);
+    },
   );
 
   app.get(

@@ -1,7 +1,18 @@
 import type { Migration } from '../db/columns';
 
+const KEYWORDS = ['status', 'type', 'urgency', 'area1_code', 'area2_code'];
+
 export const searchMigration: Migration = [
-  // One narrow index answers every filter but the text, and grows only at its end, which costs filing little.
+  // Compared byte by byte, these cost an index far less than under a language's rules.
+  `alter table reports ${KEYWORDS.map((column) => `alter ${column} type text collate "C"`).join()}`,
+  // Answers every filter but the text without the table, and grows only at its end, which costs filing little.
   `create index reports_by_arrival on reports (received_at, id)
     include (event_at, site_lat, site_lng, deleted, type, urgency, status, area1_code, area2_code)`,
+  // The two halves of a summary. Few keys are distinct, so each stays a few bytes a report.
+  `create index reports_by_status on reports (status, type, urgency, deleted)`,
+  `create index reports_by_area on reports (area1_code, area2_code, deleted)`,
+  `create extension if not exists pg_trgm`,
+  `create index reports_by_text on reports using gin (search_text gin_trgm_ops)`,
+  // An index answers alone only for pages that have been vacuumed, and the default waits for a fifth of them.
+  `alter table reports set (autovacuum_vacuum_insert_scale_factor = 0.02, autovacuum_vacuum_scale_factor = 0.05)`,
 ];

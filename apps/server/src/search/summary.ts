@@ -1,11 +1,11 @@
-import type { Summary } from '@landslide/domain';
+import type { ReportArea, Summary } from '@landslide/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/schema';
+import type { Context } from '../context';
 import type { Condition } from './matching';
 
 interface Groups {
-  kinds: { type: string; urgency: string; status: string; deleted: boolean; count: number }[];
-  areas: { level: number; code: string; name: string; count: number }[];
+  kinds: { type: string; urgency: string; status: string; deleted: boolean; count: number }[] | null;
+  places: [province: string | null, commune: string | null, count: number][] | null;
 }
 
 function tally<Group extends { count: number }>(groups: Group[], keyOf: (group: Group) => string) {
@@ -16,32 +16,47 @@ function tally<Group extends { count: number }>(groups: Group[], keyOf: (group: 
 
 const sum = (groups: { count: number }[]) => groups.reduce((total, { count }) => total + count, 0);
 
-/** The domain's `summarize`, in one statement, so that all its counts are of the same moment. */
-export async function readSummary(db: Db, condition: Condition): Promise<Summary> {
-  const { rows } = await sql<Groups>`
-    with kinds as (
-      select type, urgency, status, deleted, count(*) from reports where ${condition} group by 1, 2, 3, 4
-    ), pairs as (
-      select area1_code, area2_code, count(*) from reports where ${condition} and not deleted group by 1, 2
-    ), counted as (
-      select level, code, sum(count) as count
-      from pairs, lateral (values (1, nullif(area1_code, area2_code)), (2, area2_code)) as one (level, code)
-      where code is not null group by 1, 2
-    ), named as (
-      select level, code, coalesce(name, code) as name, count from counted left join areas using (level, code)
-    )
-    select (select coalesce(json_agg(kinds), '[]') from kinds) as kinds,
-      (select coalesce(json_agg(named), '[]') from named) as areas`.execute(db);
-  const { kinds = [], areas = [] } = rows[0] ?? {};
+function countAreas(places: Groups['places']) {
+  const counts = new Map<string, Omit<ReportArea, 'name'> & { count: number }>();
+  const add = (level: number, code: string, count: number) =>
+    counts.set(code, { level, code, count: (counts.get(code)?.count ?? 0) + count });
+  for (const [province, commune, count] of places ?? []) {
+    if (province !== null && province !== commune) add(1, province, count);
+    if (commune !== null) add(2, commune, count);
+  }
+  return [...counts.values()];
+}
 
+/**
+ * The domain's `summarize`, in one statement, so that all its counts are of the same moment. The reports
+ * are counted twice, each time from an index, unless the condition `isCostly` enough to be worked out once.
+ */
+export async function readSummary(
+  { db, areas }: Context,
+  condition: Condition,
+  isCostly: boolean,
+): Promise<Summary> {
+  const { rows } = await sql<Groups>`
+    with chosen as ${isCostly ? sql`materialized` : sql`not materialized`} (
+      select status, type, urgency, deleted, area1_code, area2_code from reports where ${condition}
+    ), kinds as (
+      select status, type, urgency, deleted, count(*) from chosen group by 1, 2, 3, 4
+    ), places as (
+      select area1_code, area2_code, count(*) from chosen where not deleted group by 1, 2
+    )
+    select (select json_agg(kinds) from kinds) as kinds,
+      (select json_agg(json_build_array(area1_code, area2_code, count)) from places) as places`.execute(db);
+
+  const kinds = rows[0]?.kinds ?? [];
   const standing = kinds.filter(({ deleted }) => !deleted);
+  const counted = countAreas(rows[0]?.places ?? null);
   return {
     total: sum(standing),
     byType: tally(standing, ({ type }) => type),
     byUrgency: tally(standing, ({ urgency }) => urgency),
     byStatus: tally(standing, ({ status }) => status),
-    byArea: tally(areas, ({ code }) => code),
-    areas: Object.fromEntries(areas.map(({ code, name, level }) => [code, { name, level }])),
+    byArea: Object.fromEntries(counted.map(({ code, count }) => [code, count])),
+    areas: Object.fromEntries(counted.map(({ code, level }) => [code, { name: areas.nameOf(code), level }])),
     withdrawn: sum(kinds) - sum(standing),
   };
 }
