@@ -3,7 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const PLATFORMS = ['android', 'ios'];
@@ -18,6 +18,8 @@ try {
       createRequire(import.meta.url).resolve('expo/bin/cli'),
       'export',
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+      // By default Metro uses one worker on two cores.
+      `--max-workers=${availableParallelism()}`,
       '--output-dir',
       folder,
     ],

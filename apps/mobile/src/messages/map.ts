@@ -2,7 +2,6 @@ import { defineMessages } from './define-messages';
 
 export const mapMessages = defineMessages({
   en: {
-    title: 'Map',
     cannotDraw: 'The map cannot be shown on this device.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
@@ -24,7 +23,6 @@ export const mapMessages = defineMessages({
     zoomToList: 'Zoom in to list the reports one by one.',
   },
   vi: {
-    title: 'Bản đồ',
     cannotDraw: 'Thiết bị này không hiển thị được bản đồ.',
     zoomIn: 'Phóng to',
     zoomOut: 'Thu nhỏ',
