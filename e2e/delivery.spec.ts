@@ -127,7 +127,7 @@ test('two tabs show one outbox, and send its report once', async ({ page, contex
   await expect(region(other, 'Outbox')).toContainText('1 report waiting');
 
   const writes: string[] = [];
-  context.on('request', (request) => request.method() !== 'GET' && writes.push(request.url()));
+  context.on('requestfinished', (request) => request.method() !== 'GET' && writes.push(request.url()));
   await context.setOffline(false);
   await expect(region(page, 'Summary')).toContainText('Submitted');
   await openTab(other, 'Reports');

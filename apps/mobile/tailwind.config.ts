@@ -32,6 +32,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset draws every placeholder in this colour.
+      gray: { 400: 'rgb(var(--quiet))' },
       ...Object.fromEntries(mapEntries(PALETTES.light, (name) => `rgb(var(--${name}) / <alpha-value>)`)),
     },
     // Pixels, not rem: a browser's text size then scales the text alone, as a phone's does.

@@ -48,7 +48,7 @@ export function Field({ label, labelHidden, error, hint, className = '', ...inpu
         placeholderTextColor={palette.quiet}
         selectionColor={palette.green}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-control border bg-card px-3 py-2.5 font-regular text-[1rem] text-ink placeholder:text-quiet ${input.multiline ? 'min-h-28' : 'min-h-touch'} ${error ? 'border-red' : 'border-edge'}`}
+        className={`rounded-control border bg-card px-3 py-2.5 font-regular text-[1rem] text-ink ${input.multiline ? 'min-h-28' : 'min-h-touch'} ${error ? 'border-red' : 'border-edge'}`}
         {...description}
         {...input}
       />
