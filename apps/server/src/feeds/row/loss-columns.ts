@@ -14,7 +14,7 @@ const MEANINGS: Record<LossFigure, string> = {
   hectares: 'Land lost or buried, in hectares.',
 };
 
-export function lossColumns<Source>(lossesOf: (source: Source) => Losses | null): Column<Source>[] {
+export function lossColumns<Source>(lossesOf: (source: Source) => Partial<Losses> | null): Column<Source>[] {
   const { integer, number } = columnsOf<Source>();
   return [
     ...LOSS_COUNTS.map((loss) => integer(loss, MEANINGS[loss], (source) => lossesOf(source)?.[loss])),

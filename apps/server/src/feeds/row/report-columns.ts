@@ -6,7 +6,6 @@ import {
   photoPath,
   URGENCIES,
 } from '@landslide/domain';
-import { siteOf } from '../../reports/columns';
 import { ANSWER_COLUMNS } from './answer-columns';
 import { columnsOf, localTime, type Column, type Publisher } from './column';
 import { lossColumns } from './loss-columns';
@@ -15,8 +14,6 @@ import type { FeedSource } from './source';
 const { text, integer, number, boolean, time, date } = columnsOf<FeedSource>();
 
 const oneOf = (words: readonly string[]) => `One of ${words.map((word) => `\`${word}\``).join(', ')}.`;
-
-export const siteOfSource = (row: FeedSource) => siteOf(row, row.assessment);
 
 export function positionSource(row: FeedSource): 'verifier' | 'pin' | 'gps' {
   if (row.assessment?.lat != null) return 'verifier';
@@ -50,6 +47,11 @@ export const REPORT_COLUMN_GROUPS: Record<string, Column<FeedSource>[]> = {
       'A manager verified it. Resolving alone does not confirm.',
       (row) => !!row.confirmed_at,
     ),
+    boolean(
+      'standsForEvent',
+      'True for exactly one confirmed report of each event that has any.',
+      (row) => row.stands_for_event,
+    ),
     boolean('deleted', 'The reporter withdrew it.', (row) => row.deleted),
     time('eventAt', 'When it happened, by the reporter.', (row) => row.event_at),
     date('eventDate', "The day of `eventAt` in the server's `TIME_ZONE`.", (row, publisher) =>
@@ -60,9 +62,9 @@ export const REPORT_COLUMN_GROUPS: Record<string, Column<FeedSource>[]> = {
     number(
       'lat',
       "Degrees north, WGS 84: the verifier's position if there is one, and otherwise the reporter's.",
-      (row) => siteOfSource(row).lat,
+      (row) => row.site_lat,
     ),
-    number('lng', 'Degrees east, WGS 84, from the same source.', (row) => siteOfSource(row).lng),
+    number('lng', 'Degrees east, WGS 84, from the same source.', (row) => row.site_lng),
     text(
       'positionSource',
       'Where `lat` and `lng` come from: `gps`, a `pin` that the reporter placed, or the `verifier`.',

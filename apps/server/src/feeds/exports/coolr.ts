@@ -1,0 +1,79 @@
+import { classify, isSeenFromDistance, LIMITS, PHENOMENA, type Classification } from '@landslide/domain';
+import type { Table } from '../formats/table';
+import { localTime, type Cell, type Publisher } from '../row/column';
+import { photoUrls, positionSource } from '../row/report-columns';
+import type { FeedSource } from '../row/source';
+import { answersInWords, SOURCE_NAME } from './wording';
+
+export interface CoolrRecord {
+  row: FeedSource;
+  meaning: Classification;
+}
+
+export const toCoolrRecords = (rows: FeedSource[]): CoolrRecord[] =>
+  rows.map((row) => ({ row, meaning: classify(row) }));
+
+const ACCURACY_BANDS_KM = [1, 5, 10, 25, 50, 100, 250];
+
+function locationAccuracy(row: FeedSource): string {
+  const source = positionSource(row);
+  if (source === 'verifier') return 'exact';
+  // The fix then says how well the phone knew its own place, and nothing about the site.
+  if (source === 'pin' || isSeenFromDistance(row.observations)) return 'unknown';
+  if (row.accuracy_m <= LIMITS.goodAccuracyM) return 'exact';
+  const band = ACCURACY_BANDS_KM.find((km) => row.accuracy_m <= km * 1000);
+  return band ? `${band}km` : 'unknown';
+}
+
+/** The catalogue records the local hour. */
+function eventHour(row: FeedSource, publisher: Publisher): string {
+  if (row.observations.timing === 'found_later') return 'unknown';
+  return `${new Date(publisher.wallClockMs(row.event_at)).getUTCHours()}:00`;
+}
+
+const placeOf = (row: FeedSource) =>
+  [row.place_name, row.area2_name, row.area1_name].filter(Boolean).join(', ');
+
+const NOT_KNOWN = () => null;
+
+const VALUES: Record<string, (record: CoolrRecord, publisher: Publisher) => Cell | undefined> = {
+  source_name: () => SOURCE_NAME,
+  source_link: ({ row }, { origin }) => `${origin}/ogc/collections/landslides/items/${row.id}`,
+  event_id: ({ row }) => row.event_id,
+  event_date: ({ row }, publisher) => localTime(row.event_at, publisher).slice(0, 10),
+  event_time: ({ row }, publisher) => eventHour(row, publisher),
+  event_title: ({ row, meaning }) =>
+    [PHENOMENA[meaning.type].label.en, placeOf(row)].filter(Boolean).join(', '),
+  event_description: ({ row }) => row.description,
+  location_description: ({ row }) => placeOf(row),
+  location_accuracy: ({ row }) => locationAccuracy(row),
+  landslide_category: ({ meaning }) => meaning.coolr.category,
+  landslide_trigger: ({ meaning }) => meaning.coolr.trigger,
+  landslide_size: ({ meaning }) => meaning.coolr.size,
+  landslide_setting: ({ meaning }) => meaning.coolr.setting,
+  fatality_count: ({ row }) => row.assessment?.dead,
+  injury_count: ({ row }) => row.assessment?.injured,
+  storm_name: NOT_KNOWN,
+  photo_link: ({ row }, publisher) => photoUrls(row, publisher)[0],
+  notes: ({ row }) => answersInWords(row),
+  event_import_source: () => SOURCE_NAME,
+  event_import_id: ({ row }) => row.id,
+  country_name: NOT_KNOWN,
+  country_code: NOT_KNOWN,
+  admin_division_name: ({ row }) => row.area1_name,
+  admin_division_population: NOT_KNOWN,
+  // The catalogue's own spelling.
+  gazeteer_closest_point: NOT_KNOWN,
+  gazeteer_distance: NOT_KNOWN,
+  submitted_date: ({ row }) => row.received_at,
+  created_date: ({ row }) => row.confirmed_at,
+  last_edited_date: ({ row }) => row.changed_at,
+  longitude: ({ row }) => row.site_lng,
+  latitude: ({ row }) => row.site_lat,
+};
+
+/** The columns of NASA's Cooperative Open Online Landslide Repository, in its order. */
+export const COOLR_COLUMNS: Table<CoolrRecord>['columns'] = Object.entries(VALUES).map(([name, value]) => ({
+  name,
+  value,
+}));

@@ -1,0 +1,34 @@
+import { instantSchema, type ReportFilters } from '@landslide/domain';
+import { z } from 'zod';
+import { endOfDay, startOfDay } from '../../search/local-day';
+
+const ADVICE = 'Give a time such as 2026-09-08T07:30:00Z, or two joined by a slash, with .. for an open end.';
+
+/** GDAL ends a day with T, and leaves out the minutes and seconds that its user left out. */
+function completed(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/ (?=\d\d:\d\d$)/, '+')
+    .replace(/T$/, '')
+    .replace(/(T\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00');
+}
+
+/** Reads `datetime` as bounds on the event's time. A bare day is the whole day in `timeZone`. */
+export function datetimeParam(timeZone: string) {
+  const bound = (edgeOfDay: typeof startOfDay) =>
+    z.union([
+      z.enum(['', '..']).transform(() => undefined),
+      z.iso.date().transform((day) => edgeOfDay(day, timeZone)),
+      instantSchema,
+    ]);
+  const bounds = z.tuple([bound(startOfDay), bound(endOfDay)]);
+
+  return z.string().transform((text, check): Pick<ReportFilters, 'from' | 'to'> => {
+    const parts = text.split('/').map(completed);
+    const [from, to] = bounds.safeParse(parts.length === 1 ? [...parts, ...parts] : parts).data ?? [];
+    if (!from && !to && text !== '../..') check.addIssue(ADVICE);
+    if (from && to && from > to) check.addIssue('The interval ends before it starts.');
+    return { from, to };
+  });
+}

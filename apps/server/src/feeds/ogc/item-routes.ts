@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { instant } from '../../clock';
+import { invalidFields, notFound } from '../../http/refusal';
+import type { Subject } from '../../http/subject';
+import { bboxSchema } from '../../search/bbox';
+import { limitParam, optional } from '../../search/query-values';
+import { featureText, geojsonChunks } from '../formats/geojson';
+import { sendChunks } from '../formats/send-chunks';
+import { batchesOf, type Batches } from '../layers/batches';
+import { publisherOf } from '../row/column';
+import { collectionPath, layerOf } from './collections';
+import { datetimeParam } from './datetime';
+import { GEOJSON_TYPE, JSON_TYPE, linkerFor, writtenQuery } from './links';
+import { collectionParams, plainQuery } from './parameters';
+
+const PAGE = { usual: 100, most: 10_000 };
+/** `numberMatched` is optional, and past this many the count would cost more than the page. */
+const COUNTED_MAX = 100_000;
+
+export const itemRoutes: Subject = (app, context) => {
+  const { db } = context;
+  const config = { access: 'feed-reader' } as const;
+  const querystring = plainQuery.extend({
+    limit: limitParam(PAGE.usual, PAGE.most),
+    bbox: optional(bboxSchema).describe('west,south,east,north in degrees; it may cross 180°'),
+    datetime: optional(datetimeParam(context.config.timeZone)).describe(
+      'An instant or an interval, on eventAt',
+    ),
+    after: z.string().optional().describe('Set by the next link'),
+  });
+
+  app.get(
+    '/ogc/collections/:collectionId/items',
+    { config, schema: { summary: 'A page of features', params: collectionParams, querystring } },
+    async (request, reply) => {
+      const { collectionId } = request.params;
+      const { limit, bbox, datetime, after } = request.query;
+      const layer = layerOf(collectionId);
+      if (after !== undefined && !layer.keySchema.safeParse(after).success)
+        throw invalidFields({ after: 'Follow the next link of the page before.' }, 'bad_request');
+
+      const selection = { filters: datetime ?? {}, box: bbox };
+      const matched = after === undefined ? await layer.count(db, selection, COUNTED_MAX + 1) : Infinity;
+      const page = { returned: 0, lastKey: '', hasMore: false };
+
+      // One record past the page shows whether there is a next one.
+      async function* pageBatches(): Batches<unknown> {
+        for await (const batch of batchesOf(db, layer, selection, { after, most: limit + 1 })) {
+          const kept = batch.slice(0, limit - page.returned);
+          page.returned += kept.length;
+          page.hasMore = kept.length < batch.length;
+          if (kept.length > 0) page.lastKey = layer.keyOf(kept.at(-1));
+          yield kept;
+        }
+      }
+
+      const link = linkerFor(request, context.publicUrl());
+      const path = `${collectionPath(collectionId)}/items`;
+      const query = writtenQuery(request);
+      const members = () => ({
+        numberMatched: matched <= COUNTED_MAX ? matched : undefined,
+        numberReturned: page.returned,
+        timeStamp: instant(context.clock),
+        links: [
+          link('self', GEOJSON_TYPE, path, query),
+          ...(page.hasMore ? [link('next', GEOJSON_TYPE, path, { ...query, after: page.lastKey })] : []),
+        ],
+      });
+      return sendChunks(
+        reply,
+        GEOJSON_TYPE,
+        geojsonChunks(layer, pageBatches(), publisherOf(context), members),
+      );
+    },
+  );
+
+  const params = collectionParams.extend({ featureId: z.string() });
+  app.get(
+    '/ogc/collections/:collectionId/items/:featureId',
+    { config, schema: { summary: 'One feature', params, querystring: plainQuery } },
+    async (request, reply) => {
+      const { collectionId, featureId } = request.params;
+      const layer = layerOf(collectionId);
+      const id = layer.idSchema.safeParse(featureId).data;
+      const [source] = id ? await layer.reader(db, { filters: {}, id })(undefined, 1) : [];
+      if (!source) throw notFound('feature');
+
+      const link = linkerFor(request, context.publicUrl());
+      const path = collectionPath(collectionId);
+      const links = [
+        link('self', GEOJSON_TYPE, `${path}/items/${encodeURIComponent(layer.idOf(source))}`),
+        link('collection', JSON_TYPE, path),
+      ];
+      return reply.type(GEOJSON_TYPE).send(featureText(layer, source, publisherOf(context), { links }));
+    },
+  );
+};
