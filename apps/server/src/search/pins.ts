@@ -2,6 +2,7 @@ import { URGENCIES, type PinCell, type Pins } from '@landslide/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema';
 import { insideBox, type Box } from './bbox';
+import { countRows } from './count-rows';
 import { allOf, type Condition } from './matching';
 
 export const PINS_MAX = 2000;
@@ -15,9 +16,9 @@ function cellDegrees({ west, south, east, north }: Box): number {
   return 360 / 2 ** Math.floor(Math.log2(360 / wanted));
 }
 
-async function readCells(db: Db, shown: Condition, size: number): Promise<PinCell[]> {
+function readCells(db: Db, shown: Condition, size: number): Promise<PinCell[]> {
   const urgencies = sql`${sql.lit(`{${URGENCIES.join()}}`)}::text[]`;
-  const { rows } = await sql<PinCell>`
+  const query = sql<PinCell>`
     with groups as (
       select floor((site_lat + 90) / ${size}) as y, floor((site_lng + 180) / ${size}) as x, urgency,
         count(*), sum(site_lat + 90) as lats, sum(site_lng + 180) as lngs
@@ -25,8 +26,8 @@ async function readCells(db: Db, shown: Condition, size: number): Promise<PinCel
     )
     select sum(lats) / sum(count) - 90 as lat, sum(lngs) / sum(count) - 180 as lng, sum(count) as count,
       (${urgencies})[max(array_position(${urgencies}, urgency))] as urgency
-    from groups group by y, x order by y, x`.execute(db);
-  return rows;
+    from groups group by y, x order by y, x`;
+  return countRows(db, query);
 }
 
 export async function readPins(db: Db, condition: Condition, box: Box): Promise<Pins> {

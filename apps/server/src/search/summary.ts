@@ -1,6 +1,7 @@
 import type { ReportArea, Summary } from '@landslide/domain';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { countRows } from './count-rows';
 import type { Condition } from './matching';
 
 interface Groups {
@@ -36,7 +37,7 @@ export async function readSummary(
   condition: Condition,
   isCostly: boolean,
 ): Promise<Summary> {
-  const { rows } = await sql<Groups>`
+  const query = sql<Groups>`
     with chosen as ${isCostly ? sql`materialized` : sql`not materialized`} (
       select status, type, urgency, deleted, area1_code, area2_code from reports where ${condition}
     ), kinds as (
@@ -45,11 +46,12 @@ export async function readSummary(
       select area1_code, area2_code, count(*) from chosen where not deleted group by 1, 2
     )
     select (select json_agg(kinds) from kinds) as kinds,
-      (select json_agg(json_build_array(area1_code, area2_code, count)) from places) as places`.execute(db);
+      (select json_agg(json_build_array(area1_code, area2_code, count)) from places) as places`;
+  const [groups] = await countRows(db, query);
 
-  const kinds = rows[0]?.kinds ?? [];
+  const kinds = groups?.kinds ?? [];
   const standing = kinds.filter(({ deleted }) => !deleted);
-  const counted = countAreas(rows[0]?.places ?? null);
+  const counted = countAreas(groups?.places ?? null);
   return {
     total: sum(standing),
     byType: tally(standing, ({ type }) => type),
