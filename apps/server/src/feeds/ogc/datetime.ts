@@ -4,10 +4,14 @@ import { endOfDay, startOfDay } from '../../search/local-day';
 
 const ADVICE = 'Give a time such as 2026-09-08T07:30:00Z, or two joined by a slash, with .. for an open end.';
 
+/** Clients write the years 0001 and 9999 for an open end. These two are leap years, so no day is lost. */
+const YEARS = { first: 1904, last: 8996 };
+
 /** GDAL ends a day with T, and leaves out the minutes and seconds that its user left out. */
 function completed(text: string): string {
   return text
     .toUpperCase()
+    .replace(/^\d{4}/, (year) => String(Math.min(Math.max(Number(year), YEARS.first), YEARS.last)))
     .replace(/ (?=\d\d:\d\d$)/, '+')
     .replace(/T$/, '')
     .replace(/(T\d\d)(?=[Z+-])/, '$1:00')

@@ -1,0 +1,89 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { Socket } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { feedServer } from '../../../testing/feeds';
+import { XLSX_RECORDS_MAX } from '../formats/xlsx';
+import { reportsLayer } from '../layers/report-layers';
+
+const FILES = ['reports.csv', 'reports.geojson', 'reports.xlsx'];
+
+/** A listening server whose reports never end, and whose database fails at the read numbered `failAt`. */
+async function endlessServer(failAt = Infinity) {
+  const server = await feedServer({ listening: true });
+  await server.reporter.file();
+  const [row] = await reportsLayer.reader(server.db, { filters: {} })(undefined, 1);
+  const read = vi.fn(async () => {
+    if (read.mock.calls.length >= failAt) throw new Error('The connection was lost.');
+    return Array.from({ length: reportsLayer.batchSize }, () => ({ ...row, id: crypto.randomUUID() }));
+  });
+  vi.spyOn(reportsLayer, 'reader').mockReturnValue(read);
+  onTestFinished(() => void vi.restoreAllMocks());
+
+  /** Never resolves while reading goes on, since an export that runs reads on every few turns of the event loop. */
+  async function readsOnceStill(): Promise<number> {
+    for (let turns = 0, reads = -1; turns < 5000; turns++) {
+      if (reads !== read.mock.calls.length) [turns, reads] = [0, read.mock.calls.length];
+      await setImmediate();
+    }
+    return read.mock.calls.length;
+  }
+  return {
+    ...server,
+    readsOnceStill,
+    urlOf: (file: string) => `${server.url}/exports/${file}?api_key=${server.key}`,
+  };
+}
+
+test.each(FILES)('%s waits for a client that does not read, and stops when it hangs up', async (file) => {
+  const { urlOf, readsOnceStill, feed, logs } = await endlessServer();
+  const request = get(urlOf(file));
+  await once(request, 'response');
+  const whileStalled = await readsOnceStill();
+  expect((await feed.get('/ogc')).status).toBe(200);
+
+  request.destroy();
+
+  expect((await readsOnceStill()) - whileStalled).toBeLessThan(10);
+  expect(logs.join()).not.toContain('"level":"error"');
+});
+
+test.for(FILES.flatMap((file) => ['identity', 'gzip'].map((encoding) => [file, encoding])))(
+  'A failure midway through %s as %s resets the connection and fails the download',
+  async ([file, encoding]) => {
+    const { urlOf, logs } = await endlessServer(4);
+    const reset = vi.spyOn(Socket.prototype, 'resetAndDestroy');
+    const download = fetch(urlOf(file), { headers: { 'accept-encoding': encoding } }).then((reply) =>
+      reply.text(),
+    );
+
+    await expect(download).rejects.toThrow();
+    expect(reset).toHaveBeenCalledOnce();
+    expect(logs.join()).toContain('A feed failed midway');
+  },
+);
+
+test.each(FILES)('A failure before the first row of %s is an error reply', async (file) => {
+  const reply = await fetch((await endlessServer(1)).urlOf(file));
+
+  expect([reply.status, reply.headers.get('content-disposition')]).toEqual([500, null]);
+  expect(await reply.json()).toMatchObject({ code: 'internal' });
+});
+
+test('HEAD reads nothing', async () => {
+  const { urlOf, readsOnceStill } = await endlessServer();
+
+  expect((await fetch(urlOf('reports.csv'), { method: 'HEAD' })).status).toBe(200);
+  expect(await readsOnceStill()).toBe(0);
+});
+
+test('More rows than a sheet holds are refused before any is written', async () => {
+  const { feed } = await endlessServer();
+  vi.spyOn(reportsLayer, 'count').mockResolvedValue(XLSX_RECORDS_MAX + 1);
+
+  expect(await feed.get('/exports/reports.xlsx')).toMatchObject({
+    status: 422,
+    text: expect.stringContaining('CSV'),
+  });
+});

@@ -1,0 +1,106 @@
+import { expect, test } from 'vitest';
+import { later } from '../../testing';
+import { feedServer, idsOf, readCsv, readRows, type FeedServer } from '../../testing/feeds';
+
+async function inventories({ feed }: FeedServer) {
+  const areas = await readRows(feed, 'areas');
+  return {
+    landslides: await readRows(feed, 'landslides'),
+    coolr: await readCsv(feed, 'coolr.csv'),
+    desinventar: await readCsv(feed, 'desinventar.csv'),
+    province: areas.find(({ code }) => code === '02'),
+    commune: areas.find(({ code }) => code === '00101'),
+  };
+}
+
+test('Five reports of one slide with two dead are one landslide and two dead everywhere', async () => {
+  const server = await feedServer();
+  await server.uploadAreas();
+  const { id } = await server.verified({}, { dead: 1 });
+  for (const dead of [2, 2, null, 1]) await server.verified({}, { sameAs: id, dead });
+
+  const totals = { reports: 5, landslides: 1, dead: 2, missing: null };
+  expect(await inventories(server)).toMatchObject({
+    landslides: [{ id, eventId: id, dead: 2, missing: null }],
+    coolr: [{ event_id: id, fatality_count: '2', injury_count: '' }],
+    desinventar: [{ uu_id: id, muertos: '2', desaparece: '' }],
+    province: totals,
+    commune: totals,
+  });
+  expect((await readCsv(server.feed, 'areas.csv'))[0]).toMatchObject({
+    code: '02',
+    landslides: '1',
+    dead: '2',
+  });
+  for (const rows of [await readRows(server.feed, 'reports'), await readCsv(server.feed, 'reports.csv')])
+    expect(rows.map(({ eventId }) => eventId)).toEqual(Array(5).fill(id));
+});
+
+test('Rejecting the report that others are linked to hides neither them nor their losses', async () => {
+  const server = await feedServer();
+  const { id } = await server.reporter.file();
+  const other = await server.verified({}, { sameAs: id, injured: 3 });
+  await server.admin.decide(id, 'rejected', { comment: 'Wrong photos.', assessment: { injured: 30 } });
+
+  expect((await inventories(server)).landslides).toMatchObject([{ id: other.id, eventId: id, injured: 3 }]);
+});
+
+test('A crack is on the watch list until it is closed, and in no inventory', async () => {
+  const server = await feedServer();
+  const { reporter, admin, feed } = server;
+  await server.uploadAreas();
+  const crack = { type: 'crack' };
+  const waiting = await reporter.file(crack);
+  const confirmed = await server.verified(crack, { sameAs: waiting.id });
+  await admin.decide((await server.verified(crack)).id, 'resolved');
+  await admin.decide((await reporter.file(crack)).id, 'rejected', { comment: 'Dry clay.' });
+  await reporter.file({ ...crack, id: (await reporter.file(crack)).id, updatedAt: later(1), deleted: true });
+
+  expect(idsOf(await readRows(feed, 'watchlist'))).toEqual(idsOf([waiting, confirmed]));
+  expect(await inventories(server)).toMatchObject({
+    ...{ landslides: [], coolr: [], desinventar: [] },
+    province: { reports: 4, landslides: 0, warningSigns: 1 },
+  });
+});
+
+test('Rejected, withdrawn and never-verified reports are in no inventory, and nor are their figures', async () => {
+  const server = await feedServer();
+  const { reporter, admin, feed } = server;
+  await server.uploadAreas();
+  const assessment = { dead: 9, groundFailed: true };
+  await admin.put(`/reports/${(await reporter.file()).id}/assessment`, assessment);
+  await admin.decide((await reporter.file()).id, 'rejected', { comment: 'Not here.', assessment });
+  await admin.decide((await reporter.file()).id, 'resolved', { assessment });
+  await reporter.file({ id: (await reporter.file()).id, updatedAt: later(1), deleted: true });
+
+  expect(await readRows(feed, 'reports')).toHaveLength(4);
+  expect(await inventories(server)).toMatchObject({
+    ...{ landslides: [], coolr: [], desinventar: [] },
+    province: { reports: 3, landslides: 0, dead: null },
+  });
+});
+
+test("The verifier's word on the ground decides, and a resolved landslide stays in the inventory", async () => {
+  const { admin, feed, verified } = await feedServer();
+  const failed = await verified({ type: 'crack' }, { groundFailed: true });
+  const sound = await verified({ type: 'mudslide' }, { groundFailed: false });
+  await admin.decide(failed.id, 'resolved');
+
+  expect(idsOf(await readRows(feed, 'landslides'))).toEqual([failed.id]);
+  expect(idsOf(await readRows(feed, 'watchlist'))).toEqual([sound.id]);
+});
+
+test('Area totals add separate events exactly, and follow the filters', async () => {
+  const { feed, verified, uploadAreas } = await feedServer();
+  await uploadAreas();
+  await verified({ urgency: 'low' }, { hectares: 0.1, dead: 0 });
+  await verified({}, { hectares: 0.2 });
+  await verified({ lng: 104.2 });
+  const totals = async (query: string) =>
+    (await readCsv(feed, `areas.csv?${query}`)).map((area) =>
+      [area.code, area.landslides, area.hectares, area.dead].join(),
+    );
+
+  expect(await totals('')).toEqual(['02,2,0.3,0', '03,1,,', '00101,2,0.3,0', '00202,1,,', '00303,0,,']);
+  expect(await totals('area=02&urgency=high')).toEqual(['02,1,0.2,', '00101,1,0.2,']);
+});

@@ -1,0 +1,79 @@
+import { PHENOMENON_TYPES, questionsOf } from '@landslide/domain';
+import { expect, test } from 'vitest';
+import { makePhoto } from '../../../testing';
+import { feedServer, readCsv, readRows } from '../../../testing/feeds';
+import { feedRowSchema } from './feed-row';
+import { REPORT_COLUMNS } from './report-columns';
+
+const NAMES = REPORT_COLUMNS.map(({ name }) => name);
+
+test('Every outlet gives the same row with every column, and names nobody', async () => {
+  const { reporter, admin, feed, verified } = await feedServer();
+  await reporter.patch('/me', { displayName: 'Giàng A Páo' });
+  await verified({}, { dead: 1 });
+
+  const changes = await feed.get('/feeds/changes');
+  const [row] = changes.body.reports;
+  expect(Object.keys(row)).toEqual(NAMES);
+  expect(feedRowSchema.parse(row)).toEqual(row);
+  expect(await readRows(feed, 'reports')).toEqual([row]);
+  expect(await readRows(feed, 'landslides')).toEqual([row]);
+  expect((await feed.get('/exports/reports.geojson')).body.features[0].properties).toEqual(row);
+  const asText = Object.fromEntries(NAMES.map((name) => [name, String(row[name] ?? '')]));
+  expect(await readCsv(feed, 'reports.csv')).toEqual([asText]);
+  for (const personal of ['Giàng', '@example.org', reporter.user.id, admin.user.id])
+    expect(changes.text).not.toContain(personal);
+});
+
+test("The verifier's corrections stand beside the reporter's words", async () => {
+  const { feed, verified } = await feedServer();
+  await verified({ type: 'crack' }, { type: 'embankment_collapse', lat: 22.34, lng: 103.85, dead: 0 });
+
+  const [feature] = (await feed.get('/exports/reports.geojson')).body.features;
+  expect(feature.geometry).toEqual({ type: 'Point', coordinates: [103.85, 22.34] });
+  expect(feature.properties).toMatchObject({
+    ...{ type: 'embankment_collapse', kind: 'failure', lat: 22.34, lng: 103.85, positionSource: 'verifier' },
+    ...{ reportedType: 'crack', reportedLat: 22.3364, reportedLng: 103.8438, dead: 0, missing: null },
+  });
+});
+
+test('What nobody has said is null, and a pin has no accuracy', async () => {
+  const { reporter, feed } = await feedServer();
+  await reporter.file({ accuracyM: -1 });
+
+  const [row] = await readRows(feed, 'reports');
+  expect(row).toMatchObject({
+    accuracyM: null,
+    positionSource: 'pin',
+    peopleAffected: null,
+    groundFailed: null,
+  });
+  expect(NAMES.filter((name) => row[name] === 0)).toEqual(['photoCount']);
+});
+
+test('Each question has a column, and answers that only a newer app knows are kept', async () => {
+  const { reporter, feed } = await feedServer();
+  const observations = { people: ['injured', 'trapped'], trigger: 'unknown', smell: ['gas'], in_path: [] };
+  await reporter.file({ observations });
+
+  expect((await readRows(feed, 'reports'))[0]).toMatchObject({
+    ...{ obs_people: 'injured trapped', obs_trigger: 'unknown', obs_movement: null, obs_in_path: null },
+    otherAnswers: '{"smell":["gas"]}',
+  });
+  for (const { key } of PHENOMENON_TYPES.flatMap(questionsOf)) expect(NAMES).toContain(`obs_${key}`);
+  // PostgreSQL folds the names of a mirror's columns to lower case.
+  expect(new Set(NAMES.map((name) => name.toLowerCase())).size).toBe(NAMES.length);
+});
+
+test('A row links the photos that have arrived, and a key for photos opens them', async () => {
+  const { reporter, admin, feed, url, withToken } = await feedServer();
+  const [sent, owed] = [await makePhoto(), await makePhoto()];
+  const { id } = await reporter.file({ photos: [sent.listed, owed.listed] });
+  await reporter.upload(id, sent.listed.id, sent.file);
+
+  const [{ photoCount, photoUrls }] = await readRows(feed, 'reports');
+  const withPhotos = withToken((await admin.post('/feed-keys', { name: 'Lab', photos: true })).body.key);
+  expect(photoCount).toBe(1);
+  expect((await withPhotos.get(photoUrls.slice(url.length))).headers['content-type']).toBe('image/jpeg');
+  expect((await feed.get(photoUrls.slice(url.length))).status).toBe(403);
+});
