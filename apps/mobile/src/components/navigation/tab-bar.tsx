@@ -56,7 +56,7 @@ function Tab({ label, icon, rail, selected, onPress }: TabProps) {
       <Animated.View style={{ transform: [{ scale }] }}>
         <Icon icon={icon} size={22} tone={tone} />
       </Animated.View>
-      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="fitted" tone={tone} numberOfLines={1}>
         {label}
       </Text>
     </Touchable>

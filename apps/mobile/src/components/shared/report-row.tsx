@@ -64,13 +64,13 @@ export const ReportRow = memo(function ReportRow({ report, selected, onPress = o
               <Text
                 variant="subheading"
                 tone={report.deleted ? 'quiet' : 'ink'}
-                numberOfLines={2}
+                numberOfLines={4}
                 className="flex-1"
               >
                 {titleOf(report)}
               </Text>
               {delivered && view?.isMine && (
-                <View role="img" aria-label={standing.label}>
+                <View accessible role="img" aria-label={standing.label}>
                   <Icon icon={standing.icon} size={16} tone={standing.tone} />
                 </View>
               )}

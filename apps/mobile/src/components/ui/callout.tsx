@@ -27,7 +27,11 @@ export function Callout({ tone, icon, title, message, onDismiss, children }: Pro
   const usualIcon = tone === 'red' || tone === 'amber' ? TriangleAlert : Info;
 
   return (
-    <View className="gap-3 rounded-card border p-3" style={tint(palette[tone])}>
+    <View className="gap-3 rounded-card bg-card p-3">
+      <View
+        className="pointer-events-none absolute inset-0 rounded-card border"
+        style={tint(palette[tone])}
+      />
       <View className="flex-row items-start gap-2.5">
         <Icon icon={icon ?? usualIcon} size={20} tone={tone} />
         <View role="status" aria-live="polite" className="flex-1 gap-0.5 self-center">

@@ -9,6 +9,8 @@ const VARIANTS = {
   body: 'font-regular text-[0.9375rem]/[1.375rem]',
   small: 'font-regular text-[0.8125rem]/[1.125rem]',
   caption: 'font-semi text-xs',
+  /** For a label in a fixed slot, which large text would only cut short. */
+  fitted: 'font-semi text-[12px]/[16px]',
   eyebrow: 'font-semi text-xs uppercase tracking-[0.8px]',
   figure: 'font-mono text-sm',
 };
@@ -37,6 +39,7 @@ export function Text({ variant = 'body', tone = 'ink', className = '', ...props 
   return (
     <PlainText
       aria-level={props.role === 'heading' && variant !== 'title' ? 2 : undefined}
+      maxFontSizeMultiplier={variant === 'fitted' ? 1.15 : undefined}
       className={`${VARIANTS[variant]} ${COLOURS[tone]} ${className}`}
       {...props}
     />

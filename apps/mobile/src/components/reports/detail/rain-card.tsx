@@ -22,17 +22,22 @@ function DailyBars({ dailyMm }: Pick<Rain, 'dailyMm'>) {
   const spoken = days.map(({ mm }) => (mm === null ? unknown : formats.number(mm, 0))).join(', ');
 
   return (
-    <View role="img" aria-label={`${t.rainChart}: ${spoken}`} className="flex-row items-end gap-1.5">
+    <View
+      accessible
+      role="img"
+      aria-label={`${t.rainChart}: ${spoken}`}
+      className="flex-row items-end gap-1.5"
+    >
       {days.map(({ mm, daysBefore }) => (
         <View key={daysBefore} className="flex-1 items-center gap-1">
-          <Text variant="caption" tone={mm === null ? 'quiet' : 'ink'} maxFontSizeMultiplier={1.3}>
+          <Text variant="fitted" tone={mm === null ? 'quiet' : 'ink'}>
             {mm === null ? '?' : formats.number(mm, 0)}
           </Text>
           <View
             className={`w-full max-w-12 rounded-t ${mm === null ? 'bg-line' : daysBefore === 0 ? 'bg-blue' : 'bg-blue/50'}`}
             style={{ height: Math.max(2, (TALLEST_BAR * (mm ?? 0)) / fullScaleMm) }}
           />
-          <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text variant="fitted" tone="quiet" numberOfLines={1}>
             {t.daysBefore(daysBefore)}
           </Text>
         </View>
