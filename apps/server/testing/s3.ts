@@ -7,6 +7,7 @@ import { program } from '../../../testing/prerequisites';
 import { freePort, watch } from './child';
 
 const KEY = { accessKeyId: 'landslide', secretAccessKey: 'secret/with+signs' };
+const PARTS = ['master', 'volume', 'filer', 's3'];
 const IDENTITY = {
   name: 'landslide',
   credentials: [{ accessKey: KEY.accessKeyId, secretKey: KEY.secretAccessKey }],
@@ -31,7 +32,7 @@ export async function startS3() {
     's3.localSocket': join(folder, 's3.sock'),
     's3.port.iceberg': 0,
   };
-  for (const part of ['master', 'volume', 'filer', 's3'])
+  for (const part of PARTS)
     for (const port of ['port', 'port.grpc']) flags[`${part}.${port}`] = await freePort();
 
   const parameters = ['server', ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)];
@@ -39,22 +40,28 @@ export async function startS3() {
   await weed.printed(/Start Seaweed S3 API Server/);
 
   const bucket = `127.0.0.1:${flags['s3.port']}/photos`;
-  // The first write to a bucket allots its volumes, and writes that race with it can stall.
+  // A new master stalls writes for its first 15 s, from just after the first one.
   const client = new AwsClient({ ...KEY, service: 's3' });
-  for (const [method, path, body] of [
-    ['PUT', ''],
-    ['PUT', '/first', 'x'],
-    ['DELETE', '/first'],
-  ]) {
-    const reply = await client.fetch(`http://${bucket}${path}`, { method, body });
-    if (!reply.ok) throw new Error(`SeaweedFS is not ready: ${await reply.text()}`);
+  const objects = ['/first', '/second'];
+  for (const [method, paths] of [
+    ['PUT', ['', ...objects]],
+    ['DELETE', objects],
+  ] as const) {
+    for (const path of paths) {
+      const reply = await client.fetch(`http://${bucket}${path}`, {
+        method,
+        body: method === 'PUT' ? path : null,
+      });
+      if (!reply.ok) throw new Error(`SeaweedFS is not ready: ${await reply.text()}`);
+    }
   }
 
   return {
     url: `http://${KEY.accessKeyId}:${encodeURIComponent(KEY.secretAccessKey)}@${bucket}`,
     async stop() {
       await weed.end('SIGKILL');
-      rmSync(folder, { recursive: true, force: true });
+      const sockets = PARTS.map((part) => `/tmp/seaweedfs-${part}-grpc-${flags[`${part}.port.grpc`]}.sock`);
+      for (const path of [folder, ...sockets]) rmSync(path, { recursive: true, force: true });
     },
   };
 }

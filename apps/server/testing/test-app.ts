@@ -70,6 +70,10 @@ export async function buildTestApp(db: Db, { env, prepare, ...replaced }: TestOp
       return { ...clientOf(app, tokens.accessToken), ...tokens, user };
     },
     /** The newest sign-in code that was mailed to the address. */
-    codeFor: (email: string) => /\d{6}/.exec(mails.findLast(({ to }) => to === email)?.text ?? '')?.[0] ?? '',
+    codeFor: (email: string) =>
+      /\d{6}/.exec(
+        mails.findLast(({ to, consoleLine }) => to === email && consoleLine?.startsWith('Sign-in code'))
+          ?.text ?? '',
+      )?.[0] ?? '',
   };
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Tokens, User } from '@landslide/domain';
 import { instant } from '../clock';
 import type { Context } from '../context';
-import { batched } from '../db/batched';
+import { batched } from '../batched';
 import { prepared } from '../db/prepared';
+import type { Db } from '../db/schema';
 import { loadSecret } from './secrets';
 import type { UserRow } from './tables';
 import { LIFETIME_MS, TokenSigner } from './tokens';
@@ -14,7 +15,7 @@ const selectUsers = prepared<UserRow & { session_id: string }>(
    from sessions join users on users.id = user_id where sessions.id = any($1::uuid[])`,
 );
 
-const userOfSession = batched(2, async (db, sessionIds: string[]) => {
+const userOfSession = batched(2, async (db: Db, sessionIds: string[]) => {
   const users = new Map((await selectUsers(db, [sessionIds])).map((row) => [row.session_id, toUser(row)]));
   return sessionIds.map((id) => users.get(id) ?? null);
 });

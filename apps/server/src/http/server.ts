@@ -14,7 +14,7 @@ const REQUEST_MAX_MS = 5 * 60_000;
 const PATH_PART_MAX_CHARS = 800;
 
 /** Fastify with this API's conventions, and no routes yet. */
-export function createServer({ config, log }: Context): App {
+export function createServer({ config, log, jobs }: Context): App {
   const loggerInstance: FastifyBaseLogger = log;
   const app = Fastify({
     loggerInstance,
@@ -51,5 +51,6 @@ export function createServer({ config, log }: Context): App {
 
   addSecurityHeaders(app, config);
   addRequestLog(app);
+  app.server.on('request', () => jobs.noteRequest());
   return app;
 }

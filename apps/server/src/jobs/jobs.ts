@@ -1,7 +1,11 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { LEASE_MS, type Lease } from './lease';
 import { Repeater } from './repeater';
+
+const BUSY_SHARE = 0.5;
+const GIVE_WAY_MS = 50;
 
 export interface Job {
   name: string;
@@ -25,6 +29,9 @@ export class Jobs {
   private local: Shift | undefined;
   private shared: Shift | undefined;
 
+  private lastUse = performance.eventLoopUtilization();
+  private hasHadRequest = false;
+
   constructor(private readonly log: Logger) {}
 
   add(job: Job): void {
@@ -34,6 +41,23 @@ export class Jobs {
   /** Asks for a run soon. If another process has the job, its next turn does the work. */
   wake(name: string): void {
     (this.local?.repeaters.get(name) ?? this.shared?.repeaters.get(name))?.wake();
+  }
+
+  /** The server calls this for each request, so that `giveWay` knows that someone is asking. */
+  noteRequest(): void {
+    this.hasHadRequest = true;
+  }
+
+  /**
+   * For a job to await between steps. It pauses only while requests keep the process busy, so that filing
+   * comes first in a storm and the job, though slowed, never stops.
+   */
+  async giveWay(): Promise<void> {
+    const now = performance.eventLoopUtilization();
+    const isContended =
+      this.hasHadRequest && performance.eventLoopUtilization(now, this.lastUse).utilization > BUSY_SHARE;
+    [this.lastUse, this.hasHadRequest] = [now, false];
+    if (isContended) await pause(GIVE_WAY_MS);
   }
 
   /** One run by hand, whose failure is thrown. */

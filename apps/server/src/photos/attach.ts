@@ -1,7 +1,7 @@
 import { LIMITS } from '@landslide/domain';
 import { Refusal } from '../http/refusal';
 import { submittedIfWhole } from '../reports/moves';
-import type { ReportPatch } from '../reports/queries';
+
 import type { ReportRow, StoredPhoto } from '../reports/tables';
 import { allPhotosOf, isSamePhoto } from '../reports/versions';
 
@@ -19,7 +19,10 @@ export function listingOf(row: ReportRow, photoId: string): StoredPhoto | undefi
   return undefined;
 }
 
-export function refuseMismatch(listed: StoredPhoto | undefined, arrived: StoredPhoto): void {
+export function refuseMismatch(
+  listed: StoredPhoto | undefined,
+  arrived: Pick<StoredPhoto, 'id' | 'bytes' | 'sha256'>,
+): void {
   if (!listed || isSamePhoto(listed, arrived)) return;
   const difference = listed.bytes === arrived.bytes ? 'another SHA-256' : `${listed.bytes} bytes`;
   throw new Refusal(
@@ -28,22 +31,21 @@ export function refuseMismatch(listed: StoredPhoto | undefined, arrived: StoredP
   );
 }
 
-/** Records a stored file on its report. The patch is empty if another request got there first. */
-export function attach(row: ReportRow, arrived: StoredPhoto, at: string): ReportPatch {
+/** The report with a stored file in its place. Null if it already has that photo. */
+export function attach(row: ReportRow, arrived: StoredPhoto, at: string): ReportRow | null {
   const listed = listingOf(row, arrived.id);
   refuseMismatch(listed, arrived);
-  if (listed?.key) return {};
-  if (!listed) return { photos: [...row.photos, arrived] };
+  if (listed?.key) return null;
+  if (!listed) return { ...row, photos: [...row.photos, arrived] };
 
   const { key, sha256 } = arrived;
-  const filled = (photos: StoredPhoto[]) =>
+  const fill = (photos: StoredPhoto[]) =>
     photos.map((photo) => (photo.id === arrived.id ? { ...photo, key, sha256 } : photo));
-  const photos = filled(row.photos);
-  return {
-    photos,
-    ...(row.late_version && {
-      late_version: { ...row.late_version, photos: filled(row.late_version.photos) },
-    }),
-    ...submittedIfWhole({ ...row, photos }, at),
+  const late = row.late_version;
+  const filled = {
+    ...row,
+    photos: fill(row.photos),
+    late_version: late && { ...late, photos: fill(late.photos) },
   };
+  return { ...filled, ...submittedIfWhole(filled, at) };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
+import { batched } from '../batched';
 import { codeOf } from '../error-code';
 import { flush } from '../flush';
 import type { PhotoStore, StoredFile } from './store';
@@ -10,14 +11,23 @@ function nullIfAbsent(error: unknown): null {
   throw error;
 }
 
-export async function openDiskStore(root: string): Promise<PhotoStore> {
-  const durableFolders = new Set<string>();
+interface Folder {
+  path: string;
+}
 
-  async function ensureFolder(folder: string): Promise<void> {
-    if (durableFolders.has(folder)) return;
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    await flush(dirname(folder));
-    durableFolders.add(folder);
+const flushTogether = batched(1, (folder: Folder, calls: null[]) => flush(folder.path).then(() => calls));
+
+export async function openDiskStore(root: string): Promise<PhotoStore> {
+  const folders = new Map<string, Folder>();
+
+  async function durableFolder(path: string): Promise<Folder> {
+    const known = folders.get(path);
+    if (known) return known;
+    await mkdir(path, { recursive: true, mode: 0o700 });
+    await flush(dirname(path));
+    const folder = { path };
+    folders.set(path, folder);
+    return folder;
   }
 
   async function* filesUnder(prefix: string): AsyncGenerator<StoredFile> {
@@ -29,12 +39,12 @@ export async function openDiskStore(root: string): Promise<PhotoStore> {
     }
   }
 
-  await ensureFolder(root);
+  await durableFolder(root);
   return {
     async put(key, bytes) {
       const path = join(root, key);
       const unfinished = `${path}.${randomUUID()}.part`;
-      await ensureFolder(dirname(path));
+      const folder = await durableFolder(dirname(path));
       try {
         await writeFile(unfinished, bytes, { flush: true });
         await rename(unfinished, path);
@@ -42,7 +52,7 @@ export async function openDiskStore(root: string): Promise<PhotoStore> {
         await rm(unfinished, { force: true });
         throw error;
       }
-      await flush(dirname(path));
+      await flushTogether(folder, null);
     },
     get: (key) => readFile(join(root, key)).catch(nullIfAbsent),
     remove: (key) => rm(join(root, key), { force: true }),

@@ -1,16 +1,17 @@
 import { createHash } from 'node:crypto';
 import { photoPath, type User } from '@landslide/domain';
-import { instant } from '../clock';
 import type { Context } from '../context';
+import { codeOf } from '../error-code';
 import { Refusal } from '../http/refusal';
-import { findReport, lockReport, patchReport, readableBy } from '../reports/queries';
-import type { StoredPhoto } from '../reports/tables';
-import { attach, listingOf, refuseMismatch } from './attach';
+import { findReport, readableBy } from '../reports/queries';
+import type { ReportRow, StoredPhoto } from '../reports/tables';
+import { findPhoto, listingOf, refuseMismatch } from './attach';
 import { discardFile } from './discard';
 import { wholeJpegSize } from './jpeg';
 import { newPhotoKey } from './keys';
 import { PHOTO_MAX_PIXELS } from './pictures';
 import { addPiece, dropPieces, joinPieces, type PhotoAddress } from './pieces';
+import { recordPhoto } from './record';
 
 export interface Delivery extends PhotoAddress {
   sender: User;
@@ -19,17 +20,10 @@ export interface Delivery extends PhotoAddress {
   offset: number | undefined;
 }
 
-function examine(file: Buffer, { reportId, photoId }: PhotoAddress, listed: StoredPhoto | undefined) {
+function examine(file: Buffer, id: string, key: string, listed: StoredPhoto | undefined): StoredPhoto {
   const size = wholeJpegSize(file);
-  const photo = {
-    id: photoId,
-    width: size?.width ?? 0,
-    height: size?.height ?? 0,
-    bytes: file.length,
-    source: 'camera',
-    sha256: createHash('sha256').update(file).digest('hex'),
-    key: newPhotoKey(reportId, photoId),
-  } satisfies StoredPhoto;
+  const sha256 = createHash('sha256').update(file).digest('hex');
+  const photo = { id, key, sha256, bytes: file.length, source: 'camera' } as const;
 
   refuseMismatch(listed, photo);
   if (!size) throw new Refusal('photo_unreadable', 'The file is not a whole JPEG.');
@@ -38,42 +32,33 @@ function examine(file: Buffer, { reportId, photoId }: PhotoAddress, listed: Stor
       'photo_unreadable',
       `A photo may have at most ${PHOTO_MAX_PIXELS / 1e6} million pixels.`,
     );
-  return photo;
+  return { ...photo, ...size };
 }
 
 /** The file is durable before the report names it, so a crash leaves at worst a file that nothing names. */
-async function keep(
-  context: Context,
-  { sender, reportId }: Delivery,
-  photo: StoredPhoto & { key: string },
-  file: Buffer,
-) {
-  const { db, clock, photos } = context;
-  await photos.put(photo.key, file);
+async function keep(context: Context, row: ReportRow, address: PhotoAddress, file: Buffer): Promise<void> {
+  const key = newPhotoKey(context.clock, address);
   try {
-    const isRecorded = await db.transaction().execute(async (trx) => {
-      const row = readableBy(sender, await lockReport(trx, reportId));
-      return (await patchReport(trx, clock, row, attach(row, photo, instant(clock)))) !== row;
-    });
-    if (!isRecorded) await discardFile(context, photo.key);
+    const photo = examine(file, address.photoId, key, findPhoto(row, address.photoId));
+    await context.photos.put(key, file);
+    if (!(await recordPhoto(context, row, photo))) await discardFile(context, key);
   } catch (error) {
-    // After any other failure the commit may have gone through, so the file stays.
-    if (error instanceof Refusal) await discardFile(context, photo.key);
+    // After any other failure the commit may have gone through, and the pieces are still good.
+    if (error instanceof Refusal)
+      await Promise.all([discardFile(context, key), dropPieces(context.db, address)]);
     throw error;
   }
 }
 
-export async function receivePhoto(context: Context, delivery: Delivery) {
+async function take(context: Context, delivery: Delivery) {
   const { db } = context;
   const { sender, reportId, photoId, bytes, offset } = delivery;
   const row = readableBy(sender, await findReport(db, reportId));
   if (row.owner_id !== sender.id)
     throw new Refusal('forbidden', 'Only its owner can add photos to a report.');
 
-  const stored = { remoteUrl: photoPath(reportId, photoId) };
   const listed = listingOf(row, photoId);
-  if (listed?.key) return stored;
-
+  if (listed?.key) return null;
   if (offset !== undefined) {
     if (!listed)
       throw new Refusal('photo_not_listed', 'List a photo in its report before sending it in pieces.');
@@ -82,15 +67,20 @@ export async function receivePhoto(context: Context, delivery: Delivery) {
       return { received: offset + bytes.length };
     }
   }
+  await keep(context, row, delivery, offset ? await joinPieces(db, delivery, offset, bytes) : bytes);
+  return null;
+}
 
-  const file = offset ? await joinPieces(db, delivery, offset, bytes) : bytes;
+/** Takes a whole photo or a piece of one. */
+export async function receivePhoto(context: Context, delivery: Delivery) {
+  const { reportId, photoId } = delivery;
+  const stored = { remoteUrl: photoPath(reportId, photoId) };
   try {
-    await keep(context, delivery, examine(file, delivery, listed), file);
+    return (await take(context, delivery)) ?? stored;
   } catch (error) {
-    // A full disk is no reason to make the phone send the pieces again.
-    if (error instanceof Refusal) await dropPieces(db, delivery);
+    // The pieces also vanish when a copy of this request has just completed the photo.
+    const row = codeOf(error) === 'wrong_offset' && (await findReport(context.db, reportId));
+    if (row && findPhoto(row, photoId)?.key) return stored;
     throw error;
   }
-  await dropPieces(db, delivery);
-  return stored;
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { instant, type Clock } from '../clock';
 
-export const THIS_TRANSACTION = sql<number>`pg_current_xact_id()::text::bigint`;
+export const THIS_TRANSACTION_SQL = 'pg_current_xact_id()::text::bigint';
+export const THIS_TRANSACTION = sql.raw<number>(THIS_TRANSACTION_SQL);
 
 /** Spread into every update of `reports` that a phone or a feed should hear of. */
 export const changed = (clock: Clock) => ({
