@@ -42,8 +42,8 @@ export default {
       px: 1,
       touch: TOUCH_TARGET,
     }),
-    fontFamily: FONTS,
-    extend: { borderRadius: inPixels(RADII), maxWidth: inPixels(WIDTHS) },
+    // NativeWind's preset extends the fonts on a phone, so ours must come after it.
+    extend: { fontFamily: FONTS, borderRadius: inPixels(RADII), maxWidth: inPixels(WIDTHS) },
   },
   plugins: [
     plugin((tailwind) => {
