@@ -41,7 +41,8 @@ export async function describeCollection(db: Db, id: string, link: Linker) {
     links: [
       link('self', JSON_TYPE, path),
       link('items', GEOJSON_TYPE, `${path}/items`),
-      link('describedby', 'application/xml', `${path}/schema.xsd`),
+      // The first is the registered spelling, and GDAL 3.6 knows only the second.
+      ...['describedby', 'describedBy'].map((rel) => link(rel, 'application/xml', `${path}/schema.xsd`)),
     ],
   };
 }
