@@ -1,8 +1,8 @@
 import { LANGUAGES, type Language } from '@landslide/domain';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { onForegroundChange } from '@/lib/foreground';
 import { keyValue } from '@/lib/key-value';
+import { deviceLocales } from '@/utils/device-locales';
 
 const CHOICE_KEY = 'pref:language';
 
@@ -10,18 +10,16 @@ export type LanguageChoice = Language | 'device';
 
 interface LanguageState {
   choice: LanguageChoice;
-  /** The device's locales, most preferred first, such as `en-GB`. */
-  deviceTags: string[];
+  deviceTags: readonly string[];
   restored: boolean;
   choose: (choice: LanguageChoice) => void;
 }
 
-const readDeviceTags = () => getLocales().map(({ languageTag }) => languageTag);
 const languageOf = (tag: string | null) => LANGUAGES.find((language) => tag?.split('-')[0] === language);
 
 export const useLanguageStore = create<LanguageState>((set) => ({
   choice: 'device',
-  deviceTags: readDeviceTags(),
+  deviceTags: deviceLocales(),
   restored: false,
   choose(choice) {
     set({ choice });
@@ -36,7 +34,7 @@ void keyValue
   .then((stored) => useLanguageStore.setState({ choice: languageOf(stored) ?? 'device', restored: true }));
 
 // Android keeps the app running while its language is changed in the system settings.
-onForegroundChange(() => useLanguageStore.setState({ deviceTags: readDeviceTags() }));
+onForegroundChange(() => useLanguageStore.setState({ deviceTags: deviceLocales() }));
 
 function currentLanguage({ choice, deviceTags }: LanguageState): Language {
   return choice === 'device' ? (deviceTags.map(languageOf).find(Boolean) ?? 'en') : choice;

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import type { Tone } from '@/theme/tokens';
 
 export interface ToastContent {
@@ -7,9 +7,6 @@ export interface ToastContent {
   tone?: Tone;
 }
 
-const SHOWN_MS = 4000;
-const FAILURE_SHOWN_MS = 8000;
+export const useLatestToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
-export function showToast(content: ToastContent) {
-  Toast.show({ props: content, visibilityTime: content.tone === 'red' ? FAILURE_SHOWN_MS : SHOWN_MS });
-}
+export const showToast = (content: ToastContent) => useLatestToast.setState({ toast: { ...content } });

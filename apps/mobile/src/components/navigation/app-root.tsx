@@ -1,5 +1,4 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
@@ -10,12 +9,10 @@ import { useSnapshot } from '@/hooks/use-snapshot';
 import { keepEmergencyContactsFresh } from '@/store/emergency-contacts';
 import { useLanguage, useLanguageStore } from '@/store/language';
 import { persistOptions, queryClient } from '@/store/query-cache';
-import { FONT_FILES } from '@/theme/font-files';
+import { useAppFonts } from '@/theme/use-app-fonts';
 import { usePalette } from '@/theme/use-palette';
 import { UnreadableStorage } from './dead-ends';
 import { RootStack } from './root-stack';
-
-const IN_BROWSER = Platform.OS === 'web';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,9 +29,7 @@ export function AppRoot() {
   const language = useLanguage();
   const languageRestored = useLanguageStore(({ restored }) => restored);
   const theme = useNavigationTheme();
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  // A browser swaps fonts in as they arrive; a phone would keep the wrong one.
-  const fontsSettled = IN_BROWSER || fontsLoaded || fontError !== null;
+  const fontsSettled = useAppFonts();
   const ready = phase !== 'opening' && languageRestored && fontsSettled;
 
   useEffect(() => keepEmergencyContactsFresh(), []);
@@ -44,7 +39,7 @@ export function AppRoot() {
   }, [ready]);
 
   useEffect(() => {
-    if (IN_BROWSER) document.documentElement.lang = language;
+    if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
   return (

@@ -39,7 +39,7 @@ export function SheetPanel({ title, subtitle, onClose, footer, scrollRef, tall, 
           pointerEvents="box-none"
         >
           <View
-            className={`w-full shrink overflow-hidden bg-page ${wide ? 'rounded-sheet' : 'rounded-t-sheet'} ${tall ? 'max-w-readable grow' : 'max-w-[520px]'}`}
+            className={`w-full shrink overflow-hidden border border-line bg-page ${wide ? 'rounded-sheet' : 'rounded-t-sheet border-x-0 border-b-0'} ${tall ? 'max-w-readable grow' : 'max-w-[520px]'}`}
             style={{ paddingBottom: wide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 border-b border-line py-2 pl-4 pr-2">

@@ -9,11 +9,14 @@ import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useMessages } from '@/hooks/use-messages';
 import { commonMessages } from '@/messages/common';
-import type { ToastContent } from '@/store/toast';
+import { useLatestToast, type ToastContent } from '@/store/toast';
 import { Card } from './card';
 import { IconBadge } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+
+const SHOWN_MS = 4000;
+const FAILURE_SHOWN_MS = 8000;
 
 const ICONS = {
   green: Check,
@@ -51,8 +54,18 @@ const config: ToastConfig = {
   success: ({ isVisible, props }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
 };
 
+/** Nothing is mounted until the first toast, which keeps the library out of start-up. */
 export function ToastHost() {
-  const toast = <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
+  const { toast: content } = useLatestToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (content)
+      Toast.show({ props: content, visibilityTime: content.tone === 'red' ? FAILURE_SHOWN_MS : SHOWN_MS });
+  }, [content]);
+
+  if (!content) return null;
+  const toast = <Toast config={config} topOffset={top + 8} />;
   // On iOS a modal screen covers everything else in the app's own view.
   if (Platform.OS !== 'ios') return toast;
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
