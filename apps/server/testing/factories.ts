@@ -48,12 +48,20 @@ export async function makePhoto({ width = 64, height = 48 } = {}): Promise<TestP
   return listPhoto(await picture.jpeg().toBuffer(), { width, height });
 }
 
-/** A body and its header for the multipart field `file`. */
-export function multipartOf(file: Uint8Array, field = 'file') {
-  const boundary = 'landslide-form-boundary-7MA4YWxkTrZu0gW';
-  const head = `--${boundary}\r\nContent-Disposition: form-data; name="${field}"; filename="photo.jpg"\r\nContent-Type: image/jpeg\r\n\r\n`;
-  return {
-    headers: { 'content-type': `multipart/form-data; boundary=${boundary}` },
-    payload: Buffer.concat([Buffer.from(head), file, Buffer.from(`\r\n--${boundary}--\r\n`)]),
-  };
-}
+const BOUNDARY = 'landslide-form-boundary-7MA4YWxkTrZu0gW';
+const openingOf = (field: string) =>
+  Buffer.from(
+    `--${BOUNDARY}\r\nContent-Disposition: form-data; name="${field}"; filename="photo.jpg"\r\nContent-Type: image/jpeg\r\n\r\n`,
+  );
+
+/** What goes around a photo to make it the multipart field `file`. */
+export const FORM = {
+  headers: { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` },
+  opening: openingOf('file'),
+  closing: Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
+};
+
+export const multipartOf = (file: Uint8Array, field = 'file') => ({
+  headers: FORM.headers,
+  payload: Buffer.concat([openingOf(field), file, FORM.closing]),
+});

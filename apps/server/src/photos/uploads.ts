@@ -1,8 +1,8 @@
 import { LIMITS } from '@landslide/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { codeOf } from '../error-code';
+
 import { invalidFields, Refusal } from '../http/refusal';
-import { byteBudget } from './byte-budget';
+import { bufferPool } from './buffer-pool';
 
 const BODY_MAX_BYTES = LIMITS.photoMaxBytes + 64 * 1024;
 const FORM_LIMITS = { fileSize: LIMITS.photoMaxBytes, files: 1, fields: 20, fieldSize: 1024, parts: 21 };
@@ -10,29 +10,34 @@ const FORM_LIMITS = { fileSize: LIMITS.photoMaxBytes, files: 1, fields: 20, fiel
 /** Uploads past this wait, unread, so that a storm cannot exhaust the server's memory. */
 export const IN_MEMORY_MAX_BYTES = 32 * 1024 * 1024;
 /** A waiting socket buffers this much anyway, so a piece from a slow link never queues behind large files. */
-const UNBUDGETED_BYTES = 64 * 1024;
+const UNPOOLED_BYTES = 64 * 1024;
 /** A phone that loses its signal says no goodbye, and must not keep its share of the memory. */
 const SILENCE_MAX_MS = 20_000;
 
 const tooLarge = () => new Refusal('too_large', 'A photo must be 5 MB or less.');
 const cutShort = () => new Refusal('bad_request', 'The multipart body is malformed or cut short.');
 
-async function readFile(request: FastifyRequest): Promise<Buffer> {
-  // The parser would wait for ever on a request whose sender has already gone.
-  if (request.raw.destroyed) throw cutShort();
-  const bytes = await request
-    .file({ limits: FORM_LIMITS, isPartAFile: (field) => field === 'file' })
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      throw codeOf(error) === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : cutShort();
-    });
-  if (!bytes) throw invalidFields({ file: 'required' });
-  return bytes;
+/** Null when the form has no such field. */
+async function readInto(buffer: Buffer, request: FastifyRequest) {
+  const part = await request.file({ limits: FORM_LIMITS, isPartAFile: (field) => field === 'file' });
+  if (!part) return null;
+  let length = 0;
+  for await (const chunk of part.file as AsyncIterable<Buffer>) length += chunk.copy(buffer, length);
+  return { bytes: buffer.subarray(0, length), isTruncated: part.file.truncated };
 }
 
-/** Returns the function that reads the multipart field `file` and lends it to `use`. */
+async function readFile(buffer: Buffer, request: FastifyRequest): Promise<Buffer> {
+  // The parser would wait for ever on a request whose sender has already gone.
+  if (request.raw.destroyed) throw cutShort();
+  const file = await readInto(buffer, request).catch(() => Promise.reject(cutShort()));
+  if (!file) throw invalidFields({ file: 'required' });
+  if (file.isTruncated) throw tooLarge();
+  return file.bytes;
+}
+
+/** Returns the function that reads the multipart field `file` and lends it to `use`, which must not keep it. */
 export function uploadReader() {
-  const withinBudget = byteBudget(IN_MEMORY_MAX_BYTES);
+  const withBuffer = bufferPool(IN_MEMORY_MAX_BYTES);
 
   return <Result>(reply: FastifyReply, use: (file: Buffer) => Promise<Result>): Promise<Result> => {
     const { request } = reply;
@@ -42,7 +47,7 @@ export function uploadReader() {
     if (bodyBytes > BODY_MAX_BYTES) throw tooLarge();
 
     reply.raw.setTimeout(SILENCE_MAX_MS, () => reply.raw.destroy());
-    const work = async () => use(await readFile(request));
-    return bodyBytes <= UNBUDGETED_BYTES ? work() : withinBudget(bodyBytes, work);
+    const work = async (buffer: Buffer) => use(await readFile(buffer, request));
+    return bodyBytes <= UNPOOLED_BYTES ? work(Buffer.allocUnsafe(bodyBytes)) : withBuffer(bodyBytes, work);
   };
 }

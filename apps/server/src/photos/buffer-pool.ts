@@ -1,0 +1,42 @@
+/** Sizes are rounded up to powers of two, so that one buffer serves many uploads. */
+const roundedUp = (bytes: number) => 2 ** Math.ceil(Math.log2(bytes));
+
+/**
+ * Lends buffers, first come first served, and never holds more than `totalBytes`. They are reused, since
+ * with a fresh one for each photo the garbage collector takes more time than all the rest of an upload.
+ */
+export function bufferPool(totalBytes: number) {
+  const waiting: { size: number; grant: (buffer: Buffer) => void }[] = [];
+  const idle: Buffer[] = [];
+  let lentBytes = 0;
+
+  function take(size: number): Buffer {
+    lentBytes += size;
+    const fitting = idle.findIndex(({ length }) => length === size);
+    const [reused] = fitting === -1 ? [] : idle.splice(fitting, 1);
+    while (idle.reduce((held, { length }) => held + length, lentBytes) > totalBytes) idle.shift();
+    return reused ?? Buffer.allocUnsafeSlow(size);
+  }
+
+  function admit(): void {
+    for (let next = waiting[0]; next && lentBytes + next.size <= totalBytes; next = waiting[0]) {
+      waiting.shift();
+      next.grant(take(next.size));
+    }
+  }
+
+  /** The buffer holds at least `bytes`, and what an earlier borrower left. `work` must not keep it. */
+  return async <Result>(bytes: number, work: (buffer: Buffer) => Promise<Result>): Promise<Result> => {
+    const buffer = await new Promise<Buffer>((grant) => {
+      waiting.push({ size: roundedUp(bytes), grant });
+      admit();
+    });
+    try {
+      return await work(buffer);
+    } finally {
+      lentBytes -= buffer.length;
+      idle.push(buffer);
+      admit();
+    }
+  };
+}
