@@ -22,8 +22,8 @@ const SIGNED_OUT = {
   lastSyncedAt: null,
 };
 
-/** Anything but a portal's page: an empty body or JSON. */
-const anyReply = z.unknown();
+/** A JSON object, which a portal's page or an empty 200 is not. */
+const anyReply = z.object({});
 
 /** A failure that repeats at every retry is reported once. */
 function withoutRepeats(onFault: Ports['onFault']): Ports['onFault'] {
@@ -112,7 +112,7 @@ export function createFieldClient(given: Ports): FieldClient {
       }),
     async adopt(report) {
       workspace().markInUse(report.id);
-      await takeIn(workspace().context, report);
+      await takeIn(workspace().context, [report]);
     },
     call,
     async authorization() {

@@ -30,7 +30,10 @@ test('the cache keeps the newest 2,000 open reports, and any with an unsent deci
   manager.device.link = ({ route }) =>
     ({ [ROUTES.pull]: { answer }, [ROUTES.decision]: OFFLINE() })[route] ?? {};
   await manager.decide(oldest, 'verified');
+  const lists = new Set<unknown>();
+  manager.client.subscribe(() => lists.add(manager.snapshot.reports));
   await manager.sync();
+  expect(lists.size).toBeLessThan(10);
 
   const held = manager.snapshot.reports.map(({ id }) => id);
   expect(held).toHaveLength(2001);

@@ -41,7 +41,8 @@ describe('tokens', () => {
   });
 
   test('a 401 refreshes once and then asks for sign-in', async () => {
-    const { reporter, clock } = await worldWithReport();
+    const { reporter, manager, clock } = await worldWithReport();
+    manager.kill();
     reporter.device.link = ({ route }) => (route === ROUTES.refresh ? {} : refusal(401, 'sign_in_required'));
     await clock.pass(HOUR_MS);
     expect(reporter.sentTo(ROUTES.refresh)).toHaveLength(1);
@@ -65,7 +66,8 @@ describe('tokens', () => {
   });
 
   test('a locked vault keeps the session and spends no attempt', async () => {
-    const { reporter, clock } = await worldWithReport();
+    const { reporter, manager, clock } = await worldWithReport();
+    manager.kill();
     const unlocked = reporter.device.storage;
     reporter.device.storage = (step, perform) =>
       step.part === 'vault' ? Promise.reject(new Error('Locked')) : unlocked(step, perform);

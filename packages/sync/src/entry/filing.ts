@@ -28,7 +28,11 @@ function answerForPhotos(entry: Entry, photos: readonly ListedPhoto[], nowMs: nu
   return { ...entry, heldPhotos: { ...Object.fromEntries(added), ...entry.heldPhotos } };
 }
 
-function queueSubmission(entry: Entry, { content, photos, queuedEventId }: Submission, nowMs: number): Entry {
+function withSubmittedVersion(
+  entry: Entry,
+  { content, photos, queuedEventId }: Submission,
+  nowMs: number,
+): Entry {
   const current = currentVersion(entry);
   const said = { ...content, photos, deleted: false };
   if (!current) {
@@ -52,7 +56,7 @@ function queueSubmission(entry: Entry, { content, photos, queuedEventId }: Submi
 }
 
 export function submitted(entry: Entry, submission: Submission, nowMs: number): Entry {
-  return formDiscarded({ ...queueSubmission(entry, submission, nowMs), draft: null });
+  return formDiscarded({ ...withSubmittedVersion(entry, submission, nowMs), draft: null });
 }
 
 export function withdrawn(entry: Entry, nowMs: number): Entry {

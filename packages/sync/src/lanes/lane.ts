@@ -31,11 +31,11 @@ export const reportPath = (id: string) => `/reports/${id}`;
 /** JSON that names another report came from a cache on the way, and is no answer. */
 export const replyAbout = (id: string) => reportSchema.refine((report) => report.id === id);
 
-export const takeIn = ({ entries, user }: LaneContext, report: Report) =>
-  entries.note(report.id, (entry) => received(entry, report, user().id));
+export const takeIn = ({ entries, user }: LaneContext, reports: readonly Report[]) =>
+  entries.noteAll(reports.map((report) => [report.id, (entry) => received(entry, report, user().id)]));
 
 export async function fetchReport(context: LaneContext, id: string): Promise<void> {
-  await takeIn(context, await context.api.call({ path: reportPath(id), reply: replyAbout(id) }));
+  await takeIn(context, [await context.api.call({ path: reportPath(id), reply: replyAbout(id) })]);
 }
 
 function goesBefore(a: Entry, b: Entry): boolean {

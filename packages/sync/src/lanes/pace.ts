@@ -1,7 +1,7 @@
 import { LIMITS } from '@landslide/domain';
 
-/** A third of the timeout, so a piece survives the link slowing to a third, and a cut wastes little. */
-const TARGET_MS = 5000;
+/** Shorter pieces idle through more round trips. Longer ones lose more to a cut, and near the timeout. */
+const TARGET_MS = 6000;
 /** A measurement this old may be of another network. */
 const STALE_MS = 60_000;
 
@@ -12,7 +12,7 @@ export interface PaceLimits {
   most: number;
 }
 
-/** Sizes requests, in bytes or in reports, so that each takes about five seconds. */
+/** Sizes requests, in bytes or in reports, so that each takes about six seconds. */
 export function createPace({ least, first, most }: PaceLimits, now: () => number) {
   let measured: { size: number; atMs: number } | null = null;
 

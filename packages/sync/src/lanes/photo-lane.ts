@@ -24,6 +24,7 @@ export function createPhotoLane(context: LaneContext, onActive: (photoId: string
   const pace = createPace(PIECE_BYTES, now);
   /** The photo whose last piece went unanswered although the server was in reach. */
   let unansweredId: string | null = null;
+  let didLastPieceArrive = false;
 
   const dueInMs = ({ held }: { held: HeldPhoto }) =>
     held.failure ? Infinity : remainingMs(held.wait, now());
@@ -91,14 +92,19 @@ export function createPhotoLane(context: LaneContext, onActive: (photoId: string
         reply: replySchema,
       });
     } catch (error) {
-      if (failureOf(error).kind === 'unreachable')
-        pace.missed(length, now() - startMs, unansweredId !== null);
+      const isUnanswered = failureOf(error).kind === 'unreachable';
+      if (isUnanswered) pace.missed(length, now() - startMs, unansweredId !== null);
+      // A link that carried the last piece is most likely back already, so no round trip is spent on asking.
+      const goesAgainAtOnce = isUnanswered && didLastPieceArrive && now() - startMs < LIMITS.requestTimeoutMs;
+      didLastPieceArrive = false;
+      if (goesAgainAtOnce) return;
       const failure = await blame(context, error);
       if (failure) return recover(photo, offset, failure);
       unansweredId = null;
       return;
     }
     unansweredId = null;
+    didLastPieceArrive = true;
     pace.arrived(length, allowed, now() - startMs);
 
     if ('remoteUrl' in reply) {

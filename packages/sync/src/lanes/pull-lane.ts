@@ -1,4 +1,4 @@
-import type { User } from '@landslide/domain';
+import type { Role, User } from '@landslide/domain';
 import { failureOf } from '../api-error';
 import { afterRestore } from '../entry/after-restore';
 import { blankEntry } from '../entry/entry';
@@ -10,7 +10,8 @@ import { fetchPage, type Page } from './fetch-page';
 import { takeIn, type Lane, type LaneContext } from './lane';
 import { createPace } from './pace';
 
-const PULL_EVERY_MS = 20_000;
+/** A manager is watching for new reports; a reporter only for a verdict. */
+const PULL_EVERY_MS: Record<Role, number> = { manager: 5000, reporter: 20_000 };
 const PAGE_REPORTS = { least: 1, first: 20, most: 200 };
 
 interface Listeners {
@@ -61,7 +62,7 @@ export function createPullLane(context: LaneContext, listeners: Listeners) {
     const startsOver = await startOverIfNeeded(bookmark, page.epoch, user());
     if (startsOver || page.more) isWanted = true;
     // After a restore the first page clears at once what the server still has.
-    await Promise.all(page.reports.map((report) => takeIn(context, report)));
+    await takeIn(context, page.reports);
     if (page.reports.length > 0) await trimCache(entries, listeners.idsInUse());
     if (startsOver) return;
 
@@ -98,7 +99,7 @@ export function createPullLane(context: LaneContext, listeners: Listeners) {
     }
     pace.arrived(page.reports.length, size, now() - startMs);
     await apply(bookmark, page);
-    wait = { failures: 0, fromMs: now(), forMs: PULL_EVERY_MS };
+    wait = { failures: 0, fromMs: now(), forMs: PULL_EVERY_MS[user().role] };
   }
 
   const lane: Lane = { stage: 'pull', dueInMs: () => (isWanted ? 0 : remainingMs(wait, now())), step };

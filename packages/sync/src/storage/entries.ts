@@ -6,6 +6,7 @@ import { loadSlots } from './load-slots';
 import type { Shelf } from './shelf';
 import { emptySlot, entryName, intactSlot, recoverSlot, saveSlot, type Slot } from './slot';
 
+type Lesson = (entry: Entry) => Entry;
 type Update = (entry: Entry) => Entry | Promise<Entry>;
 
 /** One person's entries. Each change reads the store again under the entry's lock, so tabs lose nothing. */
@@ -41,7 +42,7 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
     return slot;
   }
 
-  async function save(before: Slot, entry: Entry): Promise<void> {
+  async function save(before: Slot, entry: Entry, tell = onChange): Promise<void> {
     if (entry === before.entry && !before.isUnsaved) return;
     try {
       hold(await saveSlot(shelf, before, entry));
@@ -51,7 +52,7 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
       throw error;
     }
     ports.tabs.announce(shelf.keyOf(entryName(entry.id)));
-    onChange();
+    tell();
     const dropped = Object.keys(before.entry.heldPhotos).filter((photoId) => !entry.heldPhotos[photoId]);
     // A file that stays behind is swept up later.
     await Promise.allSettled(dropped.map((photoId) => ports.files.remove(photoFileName(entry.id, photoId))));
@@ -61,10 +62,10 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
     ports.tabs.exclusively(shelf.keyOf(entryName(id)), async () => work(await read(id)));
 
   /** For what syncing learns. If it cannot be written it is held in memory, so a full disk still sends. */
-  const note = (id: string, update: (entry: Entry) => Entry) =>
+  const note = (id: string, update: Lesson, tell = onChange) =>
     withSlot(id, async (slot) => {
       const entry = update(slot.entry);
-      await save(slot, entry).catch(() => {
+      await save(slot, entry, tell).catch(() => {
         hold({ ...slot, entry, isUnsaved: true });
         failedIds.add(id);
         ports.onFault({ stage: 'save', code: 'storage_failed' });
@@ -82,6 +83,14 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
     change: (id: string, update: Update) =>
       withSlot(id, async (slot) => save(slot, await update(slot.entry))),
     note,
+    /** Screens hear of a whole page of changes once. */
+    async noteAll(lessons: readonly (readonly [id: string, update: Lesson])[]): Promise<void> {
+      let hasChanged = false;
+      const noting = lessons.map(([id, update]) => note(id, update, () => (hasChanged = true)));
+      await Promise.allSettled(noting);
+      if (hasChanged) onChange();
+      await Promise.all(noting);
+    },
     /** Writes whatever is held only in memory. */
     async flush(): Promise<void> {
       const unsaved = [...slots.values()].filter(({ isUnsaved }) => isUnsaved);

@@ -10,9 +10,8 @@ const CLOSED_REPORTS_KEPT = 200;
 /** Someone else's report, with nothing that only this device knows. */
 const isCached = (entry: Entry) => !entry.isMine && !entry.notice && !hasUnsentWork(entry);
 
-async function evict(entries: Entries, ids: readonly string[]): Promise<void> {
-  await Promise.all(ids.map((id) => entries.note(id, (entry) => (isCached(entry) ? blankEntry(id) : entry))));
-}
+const evict = (entries: Entries, ids: readonly string[]) =>
+  entries.noteAll(ids.map((id) => [id, (entry) => (isCached(entry) ? blankEntry(id) : entry)]));
 
 const cachedReports = (entries: Entries) =>
   entries.all().flatMap((entry) => (entry.remote && isCached(entry) ? [entry.remote] : []));
