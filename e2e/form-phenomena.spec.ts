@@ -6,6 +6,7 @@ import {
   type PhenomenonType,
   type Urgency,
 } from '@landslide/domain';
+import { watchDialer } from './support/dialer';
 import {
   chooseType,
   descriptionField,
@@ -112,15 +113,7 @@ test('a danger raises the urgency with its reason, offers rescue, and never over
 }) => {
   await signIn('reporter');
   await openReportForm(page);
-  const opened = await page.evaluateHandle(() => {
-    const addresses: string[] = [];
-    navigation.addEventListener('navigate', (event) => {
-      if (!/^(tel|sms):/.test(event.destination.url)) return;
-      event.preventDefault();
-      addresses.push(decodeURIComponent(event.destination.url));
-    });
-    return addresses;
-  });
+  const opened = await watchDialer(page);
   const urgency = (name: string) => page.getByRole('radio', { name, exact: true });
   const rescueNotice = page.getByText('This report does not call rescue');
 

@@ -8,7 +8,7 @@ export const reportFormMessages = defineMessages({
     worksOffline: 'No signal needed',
     recovered: 'This form was left open. Your work is as you left it.',
     openSettings: 'Open settings',
-    allowInBrowser: 'You can allow it in the browser’s settings for this site.',
+    allowInBrowser: 'Permissions are in the browser’s settings for this site.',
 
     whatYouSee: 'What do you see?',
     explainTypes: 'Help me choose',

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { memo, useEffect, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,6 +44,8 @@ function useAutosaving({ opening, form, autosave }: FormSession): void {
 const FormPage = memo(function FormPage() {
   const t = useMessages(reportFormMessages);
   const { opening, finder } = useFormSession();
+  // The first screenful is painted before the rest is built.
+  const isWhole = useDeferredValue(true, false);
 
   return (
     <View ref={finder.pageRef}>
@@ -54,11 +56,15 @@ const FormPage = memo(function FormPage() {
       )}
       <PhotosPart />
       <PhenomenonPart />
-      <UrgencyPart />
-      <LocationPart />
-      <TimePart />
-      <DescriptionPart />
-      <DetailsPart />
+      {isWhole && (
+        <>
+          <UrgencyPart />
+          <LocationPart />
+          <TimePart />
+          <DescriptionPart />
+          <DetailsPart />
+        </>
+      )}
     </View>
   );
 });

@@ -1,4 +1,5 @@
-import { isUrgent, suggestUrgency, URGENCIES } from '@landslide/domain';
+import { isUrgent, suggestUrgency, URGENCIES, type UrgencySuggestion } from '@landslide/domain';
+import { memo, useDeferredValue } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { URGENCY_ICONS } from '@/components/shared/report-marks';
 import { Callout } from '@/components/ui/callout';
@@ -13,17 +14,11 @@ import { URGENCY_TONES } from '@/theme/tones';
 import { useFormSession } from './form-session';
 import { RescueButtons } from './rescue-buttons';
 
-export function UrgencyPart() {
+const UrgencyChoice = memo(function UrgencyChoice({ suggestion }: { suggestion: UrgencySuggestion | null }) {
   const t = useMessages(reportFormMessages);
   const names = useMessages(commonMessages).urgency;
-  const language = useLanguage();
   const { control } = useFormSession();
   const { field } = useController({ control, name: 'urgency' });
-  const suggestion = useWatch({
-    control,
-    name: ['type', 'observations'],
-    compute: ([type, observations]) => type && suggestUrgency({ type, observations }, language),
-  });
   const urgency = field.value ?? suggestion?.urgency ?? null;
 
   function explanation(): string {
@@ -55,4 +50,16 @@ export function UrgencyPart() {
       )}
     </Section>
   );
+});
+
+export function UrgencyPart() {
+  const language = useLanguage();
+  const { control } = useFormSession();
+  const suggestion = useWatch({
+    control,
+    name: ['type', 'observations'],
+    compute: ([type, observations]) => type && suggestUrgency({ type, observations }, language),
+  });
+  // The answer that changed the suggestion is painted first.
+  return <UrgencyChoice suggestion={useDeferredValue(suggestion)} />;
 }

@@ -20,10 +20,10 @@ export const buriedHouse: Phenomenon = {
     oneOf({
       key: 'house_occupants',
       label: { en: 'Is anyone inside?', vi: 'Còn ai bên trong không?' },
-      topic: { en: 'Occupants', vi: 'Người trong nhà' },
+      topic: { en: 'In the house', vi: 'Người trong nhà' },
       answers: [
-        { key: 'inside', en: 'Someone is inside', vi: 'Còn người bên trong', danger: 'critical' },
-        { key: 'maybe', en: 'Someone may be inside', vi: 'Có thể còn người', danger: 'critical' },
+        { key: 'inside', en: 'Someone inside', vi: 'Còn người bên trong', danger: 'critical' },
+        { key: 'maybe', en: 'Possibly someone', vi: 'Có thể còn người', danger: 'critical' },
         { key: 'all_out', en: 'Everyone is out', vi: 'Đã ra hết' },
       ],
     }),

@@ -1,5 +1,5 @@
 import { PHENOMENON_TYPES } from '@landslide/domain';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -20,6 +20,8 @@ export function PhenomenonPart() {
   const { field, fieldState } = useController({ control, name: 'type' });
   const { chooseType } = useAnswering();
   const [explained, setExplained] = useState(false);
+  // The tap is painted before the type's questions are built.
+  const shownType = useDeferredValue(field.value);
 
   const help = (
     <View className="-my-3 -mr-4 max-w-full">
@@ -47,8 +49,8 @@ export function PhenomenonPart() {
             />
           ))}
         </ChipGroup>
-        {field.value && <TypeAdvice type={field.value} />}
-        {field.value && <TypeQuestions type={field.value} />}
+        {shownType && <TypeAdvice type={shownType} />}
+        {shownType && <TypeQuestions type={shownType} />}
       </Section>
     </View>
   );

@@ -1,5 +1,6 @@
 import { isUrgent, PHENOMENA, type PhenomenonType } from '@landslide/domain';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { memo } from 'react';
 import { Callout } from '@/components/ui/callout';
 import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
@@ -7,7 +8,7 @@ import { reportFormMessages } from '@/messages/report-form';
 import { useLanguage } from '@/store/language';
 import { RescueButtons } from '../rescue-buttons';
 
-export function TypeAdvice({ type }: { type: PhenomenonType }) {
+export const TypeAdvice = memo(function TypeAdvice({ type }: { type: PhenomenonType }) {
   const t = useMessages(reportFormMessages);
   const language = useLanguage();
   const { distinction, advice, urgency } = PHENOMENA[type];
@@ -27,4 +28,4 @@ export function TypeAdvice({ type }: { type: PhenomenonType }) {
       </Callout>
     </>
   );
-}
+});

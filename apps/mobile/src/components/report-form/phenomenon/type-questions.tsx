@@ -1,7 +1,7 @@
 import { answersTo, COMMON_QUESTIONS, PHENOMENA, type PhenomenonType } from '@landslide/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
@@ -11,7 +11,7 @@ import { reportFormMessages } from '@/messages/report-form';
 import { useFormSession } from '../form-session';
 import { QuestionChips } from '../question-chips';
 
-export function TypeQuestions({ type }: { type: PhenomenonType }) {
+export const TypeQuestions = memo(function TypeQuestions({ type }: { type: PhenomenonType }) {
   const t = useMessages(reportFormMessages);
   const { form, control, finder } = useFormSession();
   const { leading, further } = PHENOMENA[type];
@@ -44,4 +44,4 @@ export function TypeQuestions({ type }: { type: PhenomenonType }) {
       />
     </>
   );
-}
+});

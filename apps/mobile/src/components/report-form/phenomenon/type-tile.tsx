@@ -1,9 +1,8 @@
 import { PHENOMENA, type PhenomenonType } from '@landslide/domain';
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PhenomenonPictogram } from '@/components/shared/phenomena/phenomenon-pictogram';
-import { Icon } from '@/components/ui/icon';
+import { ChosenTick } from '@/components/ui/chosen-tick';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useLanguage } from '@/store/language';
@@ -48,11 +47,7 @@ export const TypeTile = memo(function TypeTile({ type, chosen, explained, onChoo
         </Text>
         {explained && <Text variant="small">{distinction[language]}</Text>}
       </View>
-      {chosen && (
-        <View className="absolute -right-1 -top-1 rounded-full bg-blue p-[3px]">
-          <Icon icon={Check} size={12} tone="onSolid" />
-        </View>
-      )}
+      {chosen && <ChosenTick tone="blue" />}
     </Touchable>
   );
 });
