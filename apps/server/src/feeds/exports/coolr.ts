@@ -1,6 +1,6 @@
 import { classify, isSeenFromDistance, LIMITS, PHENOMENA, type Classification } from '@landslide/domain';
 import type { Table } from '../formats/table';
-import { localTime, type Cell, type Publisher } from '../row/column';
+import { localDay, type Cell, type Publisher } from '../row/column';
 import { photoUrls, positionSource } from '../row/report-columns';
 import type { FeedSource } from '../row/source';
 import { answersInWords, SOURCE_NAME } from './wording';
@@ -40,7 +40,7 @@ const VALUES: Record<string, (record: CoolrRecord, publisher: Publisher) => Cell
   source_name: () => SOURCE_NAME,
   source_link: ({ row }, { origin }) => `${origin}/ogc/collections/landslides/items/${row.id}`,
   event_id: ({ row }) => row.event_id,
-  event_date: ({ row }, publisher) => localTime(row.event_at, publisher).slice(0, 10),
+  event_date: ({ row }, publisher) => localDay(row.event_at, publisher),
   event_time: ({ row }, publisher) => eventHour(row, publisher),
   event_title: ({ row, meaning }) =>
     [PHENOMENA[meaning.type].label.en, placeOf(row)].filter(Boolean).join(', '),

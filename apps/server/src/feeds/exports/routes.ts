@@ -21,7 +21,7 @@ import { areasWithoutOutlines } from '../layers/area-layers';
 import { batchesOf, type Batches } from '../layers/batches';
 import type { Layer, Selection } from '../layers/layer';
 import { eventsLayer, landslidesLayer, reportsLayer } from '../layers/report-layers';
-import { localTime, publisherOf, type Publisher } from '../row/column';
+import { localDay, publisherOf, type Publisher } from '../row/column';
 import { COOLR_COLUMNS, toCoolrRecords } from './coolr';
 import { DESINVENTAR_COLUMNS } from './desinventar';
 import { toCards } from './desinventar-cards';
@@ -113,7 +113,7 @@ export const exportRoutes: Subject = (app, context) => {
     app.get(exportPath(file), { config: { access: 'feed-reader' }, schema }, ({ query }, reply) => {
       const publisher = publisherOf(context);
       const selection = { filters: filtersOf(query, publisher.timeZone) };
-      const today = localTime(instant(context.clock), publisher).slice(0, 10);
+      const today = localDay(instant(context.clock), publisher);
       reply.header('content-disposition', `attachment; filename="${file.replace('.', `-${today}.`)}"`);
       const order = { db: context.db, selection, publisher, delimiter: query.delimiter ?? 'comma' };
       return sendChunks(reply, mediaType, EXPORTS[file].write(order));

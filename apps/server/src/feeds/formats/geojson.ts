@@ -1,37 +1,58 @@
 import type { Batches } from '../layers/batches';
 import type { Layer } from '../layers/layer';
-import type { Publisher } from '../row/column';
+import type { Cell, Publisher } from '../row/column';
+import { Output } from './output';
 import { chunksOf, type Chunks } from './table';
 
-/** Members to splice in before an object's closing brace. */
+/** The end of an open object: these members, if any, and the closing brace. */
 const moreMembers = (members: object) =>
   JSON.stringify(members)
     .replace(/^\{(?=")/, '{,')
     .slice(1);
 
-/** Writes a feature's text directly, which is several times faster than building an object of a hundred keys. */
+const NEEDS_ESCAPES = /["\\\p{Cc}]/u;
+
+function writeValue(output: Output, value: NonNullable<Cell>): void {
+  if (typeof value !== 'string') output.text(String(value));
+  else if (NEEDS_ESCAPES.test(value)) output.text(JSON.stringify(value));
+  else output.text('"').text(value).text('"');
+}
+
+/**
+ * Writes a feature up to its closing brace. Most of its bytes are names and nulls, so they are copied from a
+ * row of nothing but nulls, and only the known values are written in between.
+ */
 function featureWriter<Source>(layer: Layer<Source>, publisher: Publisher) {
-  const properties = layer.columns.map((column, index) => {
-    const key = `${index > 0 ? ',' : ''}"${column.name}":`;
-    return { column, key, unknown: `${key}null` };
+  const nulls = Buffer.from(
+    JSON.stringify(Object.fromEntries(layer.columns.map(({ name }) => [name, null]))),
+  );
+  const places = layer.columns.map((column) => {
+    const key = `"${column.name}":`;
+    return { column, at: nulls.indexOf(key) + Buffer.byteLength(key) };
   });
 
-  return (source: Source, end = '}') => {
-    let text = `{"type":"Feature","id":${JSON.stringify(layer.idOf(source))},"geometry":${layer.geometryOf(source)},"properties":{`;
-    for (const { column, key, unknown } of properties) {
+  return (output: Output, source: Source): Output => {
+    writeValue(output.text('{"type":"Feature","id":'), layer.idOf(source));
+    output.text(',"geometry":').text(layer.geometryOf(source)).text(',"properties":');
+    let reached = 0;
+    for (const { column, at } of places) {
       const value = column.value(source, publisher) ?? null;
-      text += value === null ? unknown : key + JSON.stringify(value);
+      if (value === null) continue;
+      writeValue(output.bytes(nulls, reached, at), value);
+      reached = at + 'null'.length;
     }
-    return `${text}}${end}`;
+    return output.bytes(nulls, reached);
   };
 }
 
-export const featureText = <Source>(
+export function featureBytes<Source>(
   layer: Layer<Source>,
   source: Source,
   publisher: Publisher,
   members: object,
-) => featureWriter(layer, publisher)(source, moreMembers(members));
+): Buffer {
+  return featureWriter(layer, publisher)(new Output(), source).text(moreMembers(members)).take();
+}
 
 /** One feature a line. `members` is asked for once the features are written. */
 export function geojsonChunks<Source>(
@@ -43,7 +64,7 @@ export function geojsonChunks<Source>(
   const write = featureWriter(layer, publisher);
   return chunksOf(batches, {
     head: '{"type":"FeatureCollection","features":[',
-    record: (source, index) => (index > 0 ? ',\n' : '\n') + write(source),
+    record: (output, source, index) => write(output.text(index > 0 ? ',\n' : '\n'), source).text('}'),
     tail: () => `\n]${moreMembers(members())}\n`,
   });
 }

@@ -1,5 +1,6 @@
 import type { Batches } from '../layers/batches';
 import type { Column, Publisher } from '../row/column';
+import { Output } from './output';
 
 /** Another database's column has only a name and a value here. */
 export type TableColumn<Source> = Pick<Column<Source>, 'name' | 'value'> &
@@ -12,19 +13,18 @@ export interface Table<Source> {
 }
 
 /** A file as it is written. Nothing comes before the first batch is read, so an early failure is still an error reply. */
-export type Chunks = AsyncIterable<string | Buffer>;
+export type Chunks = AsyncIterable<Buffer>;
 
 /** One chunk for each batch, between a head and a tail. */
 export async function* chunksOf<Source>(
   batches: Batches<Source>,
-  parts: { head: string; record(source: Source, index: number): string; tail?(): string },
+  parts: { head: string; record(output: Output, source: Source, index: number): void; tail?(): string },
 ): Chunks {
-  let chunk = parts.head;
+  const output = new Output().text(parts.head);
   let index = 0;
   for await (const batch of batches) {
-    for (const source of batch) chunk += parts.record(source, index++);
-    if (chunk) yield chunk;
-    chunk = '';
+    for (const source of batch) parts.record(output, source, index++);
+    yield output.take();
   }
-  if (parts.tail) yield parts.tail();
+  if (parts.tail) yield Buffer.from(parts.tail());
 }

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@landslide/domain';
 import type { Cell, ColumnType, Publisher } from '../row/column';
+import type { Output } from './output';
 import { chunksOf, type Chunks, type Table } from './table';
 import { DECLARATION, MAIN_NAMESPACE, STYLES } from './xlsx-parts';
 
@@ -17,19 +18,33 @@ const ESCAPES: Record<string, string> = {
   _: '_x005F_',
 };
 
+const escaped = (special: string) => ESCAPES[special] ?? special;
+
+const cellKind = (start: string, end: string) => ({ start: Buffer.from(start), end: Buffer.from(end) });
+const valueKind = (attributes: string) => cellKind(`"${attributes}><v>`, '</v></c>');
 /** An inline string is text whatever it starts with, and needs no table of all strings in memory. */
-const textCell = (text: string) =>
-  ` t="inlineStr"><is><t>${text.replace(SPECIAL, (special) => ESCAPES[special] ?? special)}</t></is></c>`;
+const TEXT = cellKind('" t="inlineStr"><is><t>', '</t></is></c>');
+const NUMBER = valueKind('');
+const BOOLEAN = valueKind(' t="b"');
+const TIME = valueKind(` s="${STYLES.time}"`);
+const DATE = valueKind(` s="${STYLES.date}"`);
 
-const momentCell = (style: number, ms: number) =>
-  ` s="${style}"><v>${ms / DAY_MS + DAYS_BEFORE_1970}</v></c>`;
+const serialOf = (ms: number) => String(ms / DAY_MS + DAYS_BEFORE_1970);
 
-/** All of a cell that follows its address. */
-function cellBody(value: NonNullable<Cell>, type: ColumnType | undefined, publisher: Publisher): string {
-  if (typeof value === 'number') return `><v>${value}</v></c>`;
-  if (typeof value === 'boolean') return value ? ' t="b"><v>1</v></c>' : ' t="b"><v>0</v></c>';
-  if (type === 'time') return momentCell(STYLES.time, publisher.wallClockMs(value));
-  return type === 'date' ? momentCell(STYLES.date, Date.parse(value)) : textCell(value);
+/** Writes all of a cell that follows its address. */
+function writeCell(
+  output: Output,
+  value: NonNullable<Cell>,
+  type: ColumnType | undefined,
+  publisher: Publisher,
+): Output {
+  const write = ({ start, end }: typeof TEXT, content: string) =>
+    output.bytes(start).text(content).bytes(end);
+  if (typeof value !== 'string')
+    return write(typeof value === 'number' ? NUMBER : BOOLEAN, String(Number(value)));
+  if (type === 'time') return write(TIME, serialOf(publisher.wallClockMs(value)));
+  if (type === 'date') return write(DATE, serialOf(Date.parse(value)));
+  return write(TEXT, value.search(SPECIAL) < 0 ? value : value.replace(SPECIAL, escaped));
 }
 
 const lettersOf = (index: number): string =>
@@ -38,7 +53,8 @@ const lettersOf = (index: number): string =>
 export function sheetChunks<Source>({ columns, batches, publisher }: Table<Source>): Chunks {
   const placed = columns.map((column, index) => ({ column, start: `<c r="${lettersOf(index)}` }));
   const headings = placed.map(
-    ({ column, start }) => `${start}1" s="${STYLES.heading}"${textCell(column.name)}`,
+    ({ column, start }) =>
+      `${start}1" s="${STYLES.heading}" t="inlineStr"><is><t>${column.name}</t></is></c>`,
   );
   const widths = columns.map(({ name, type }, index) => {
     const chars =
@@ -49,14 +65,14 @@ export function sheetChunks<Source>({ columns, batches, publisher }: Table<Sourc
 
   return chunksOf(batches, {
     head: `${DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">${FROZEN_HEADING}<cols>${widths.join('')}</cols><sheetData><row r="1">${headings.join('')}</row>`,
-    record(source) {
-      const row = `${++lastRow}"`;
-      let text = `<row r="${row}>`;
+    record(output, source) {
+      const row = String(++lastRow);
+      output.text(`<row r="${row}">`);
       for (const { column, start } of placed) {
         const value = column.value(source, publisher) ?? null;
-        if (value !== null) text += start + row + cellBody(value, column.type, publisher);
+        if (value !== null) writeCell(output.text(start).text(row), value, column.type, publisher);
       }
-      return `${text}</row>`;
+      output.text('</row>');
     },
     tail: () => `</sheetData><autoFilter ref="A1:${lettersOf(columns.length - 1)}${lastRow}"/></worksheet>`,
   });

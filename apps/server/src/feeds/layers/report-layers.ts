@@ -33,6 +33,7 @@ function reportLayer(
     description,
     columns: REPORT_COLUMNS,
     geometryType: 'Point',
+    // A page of 1,000, and the record past it, take four queries.
     batchSize: 260,
     idSchema,
     keySchema: afterParam,

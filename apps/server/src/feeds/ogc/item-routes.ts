@@ -4,7 +4,7 @@ import { invalidFields, notFound } from '../../http/refusal';
 import type { Subject } from '../../http/subject';
 import { bboxSchema } from '../../search/bbox';
 import { limitParam, optional } from '../../search/query-values';
-import { featureText, geojsonChunks } from '../formats/geojson';
+import { featureBytes, geojsonChunks } from '../formats/geojson';
 import { sendChunks } from '../formats/send-chunks';
 import { batchesOf, type Batches } from '../layers/batches';
 import { publisherOf } from '../row/column';
@@ -91,7 +91,7 @@ export const itemRoutes: Subject = (app, context) => {
         link('self', GEOJSON_TYPE, `${path}/items/${encodeURIComponent(layer.idOf(source))}`),
         link('collection', JSON_TYPE, path),
       ];
-      return reply.type(GEOJSON_TYPE).send(featureText(layer, source, publisherOf(context), { links }));
+      return reply.type(GEOJSON_TYPE).send(featureBytes(layer, source, publisherOf(context), { links }));
     },
   );
 };

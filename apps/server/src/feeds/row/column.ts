@@ -26,9 +26,13 @@ export function publisherOf({ config, publicUrl }: Pick<Context, 'config' | 'pub
   return { origin: publicUrl(), timeZone: config.timeZone, wallClockMs: wallClockIn(config.timeZone) };
 }
 
-/** The wall-clock time as YYYY-MM-DDTHH:MM:SS, and some characters after that. */
-export const localTime = (instant: string, publisher: Publisher) =>
-  new Date(publisher.wallClockMs(instant)).toISOString();
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
+/** The instant's day in the publisher's zone, as YYYY-MM-DD. */
+export function localDay(instant: string, publisher: Publisher): string {
+  const wall = new Date(publisher.wallClockMs(instant));
+  return `${wall.getUTCFullYear()}-${twoDigits(wall.getUTCMonth() + 1)}-${twoDigits(wall.getUTCDate())}`;
+}
 
 /** One constructor for each type, so that a column's value is checked against its type. */
 export function columnsOf<Source>() {

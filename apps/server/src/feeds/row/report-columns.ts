@@ -7,7 +7,7 @@ import {
   URGENCIES,
 } from '@landslide/domain';
 import { ANSWER_COLUMNS } from './answer-columns';
-import { columnsOf, localTime, type Column, type Publisher } from './column';
+import { columnsOf, localDay, type Column, type Publisher } from './column';
 import { lossColumns } from './loss-columns';
 import type { FeedSource } from './source';
 
@@ -55,7 +55,7 @@ export const REPORT_COLUMN_GROUPS: Record<string, Column<FeedSource>[]> = {
     boolean('deleted', 'The reporter withdrew it.', (row) => row.deleted),
     time('eventAt', 'When it happened, by the reporter.', (row) => row.event_at),
     date('eventDate', "The day of `eventAt` in the server's `TIME_ZONE`.", (row, publisher) =>
-      localTime(row.event_at, publisher).slice(0, 10),
+      localDay(row.event_at, publisher),
     ),
   ],
   Where: [

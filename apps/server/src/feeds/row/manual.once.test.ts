@@ -1,0 +1,54 @@
+import { format } from 'prettier';
+import { expect, test } from 'vitest';
+import { AREA_COLUMNS } from '../layers/area-layers';
+import type { Column } from './column';
+import { REPORT_COLUMN_GROUPS } from './report-columns';
+
+const tableOf = (columns: Column<never>[]) => `| Column | Type | Meaning |
+| --- | --- | --- |
+${columns.map(({ name, type, meaning }) => `| \`${name}\` | ${type} | ${meaning} |`).join('\n')}`;
+
+const NOTES: Record<string, string> = {
+  "The verifier's findings":
+    'Each figure is one that a manager entered. In `landslides` it is the largest among the confirmed reports of the event. ' +
+    "Everywhere else it is the report's own, so adding up `reports` can count one death several times.",
+  'Rain and weather': 'The rain is modelled, not measured. Little rain never means that a slope is safe.',
+  "The reporter's answers":
+    'Null is a question left unanswered, and `unknown` is "don\'t know". Several answers are separated by spaces. ' +
+    'An answer that only a newer app knows is passed on as it came.',
+};
+
+const groups = Object.entries(REPORT_COLUMN_GROUPS).map(
+  ([heading, columns]) => `### ${heading}\n\n${NOTES[heading] ?? ''}\n\n${tableOf(columns)}`,
+);
+
+const PAGE = `# Columns
+
+The [feeds](feeds.md) and webhooks all carry one flat row for each report, with every column always present.
+
+- Unknown is null, or an empty cell. It is never 0.
+- Positions are in degrees on WGS 84 (EPSG:4326), with no height. A geometry lists longitude first (CRS84).
+- A \`time\` is ISO 8601 in UTC. Only a workbook differs: it holds the time in \`TIME_ZONE\`, and shows the zone's name.
+- No column holds a reporter's name, e-mail address or account. Free text is passed on as it was written.
+
+This page is generated from the lists in \`apps/server/src/feeds\`. After changing a column or a question, run
+\`npx vitest run feeds/row/manual --update\`.
+
+## Reports
+
+${groups.join('\n\n')}
+
+## Areas
+
+An event counts in the area of the report that stands for it. Each loss is the sum over the area's confirmed events,
+including warning signs such as a crack that caused an evacuation. It is null when no event has that figure, and too low
+when only some have.
+
+${tableOf(AREA_COLUMNS)}
+`;
+
+test("The manual's page of columns is current", async () => {
+  await expect(await format(PAGE, { parser: 'markdown' })).toMatchFileSnapshot(
+    '../../../../../docs/columns.md',
+  );
+});
