@@ -1,3 +1,5 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { photoPath } from '@landslide/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { makePhoto, reportBody, scratchFolder, sha256 } from '../testing';
@@ -9,11 +11,16 @@ const KILLS = 20;
 const WRITERS = 4;
 
 test(
-  `The embedded server, killed ${KILLS} times under writes, restarts with all that it acknowledged`,
+  `The embedded server, killed ${KILLS} times under writes and once by a full disk, restarts with all that it acknowledged`,
   { timeout: 300_000 },
   async () => {
     const { entry, remove } = await compileServer();
-    const settings = { DATA_DIR: scratchFolder(), ADMIN_EMAILS: 'admin@example.org' };
+    const settings = {
+      DATA_DIR: scratchFolder(),
+      ADMIN_EMAILS: 'admin@example.org',
+      NODE_OPTIONS: `--import=${new URL('../testing/full-disk.cjs', import.meta.url)}`,
+      FULL_DISK_FLAG: join(scratchFolder(), 'full'),
+    };
     let server = await startServer(settings, entry);
     onTestFinished(() => server.end('SIGKILL').then(remove));
     const { accessToken: token } = await server.signIn(settings.ADMIN_EMAILS);
@@ -54,6 +61,14 @@ test(
       expect(await target.exited).toBeNull();
       server = await startServer(settings, entry);
     }
+
+    await writeUntilKilled(server, () => writeFileSync(settings.FULL_DISK_FLAG, ''));
+    expect([await server.exited, server.output()]).toEqual([
+      1,
+      expect.stringMatching(/has stopped: .*No space/),
+    ]);
+    rmSync(settings.FULL_DISK_FLAG);
+    server = await startServer(settings, entry);
 
     const { reports } = await (await server.call('GET', '/reports?limit=500', { token })).json();
     const stored = new Map(reports.map(({ id, statusEvents }) => [id, statusEvents.length]));

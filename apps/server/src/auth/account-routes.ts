@@ -19,7 +19,7 @@ const USERS_PAGE_MAX = 1000;
 const usersQuerySchema = z.object({
   q: z.string().overwrite(cleanText).optional().describe('Part of an e-mail address or a name'),
   role: z.enum(ROLES).optional(),
-  limit: z.coerce.number().int().min(1).max(USERS_PAGE_MAX).default(USERS_PAGE_MAX),
+  limit: z.coerce.number().int().min(1).default(USERS_PAGE_MAX),
   offset: z.coerce.number().int().min(0).default(0),
 });
 
@@ -68,7 +68,7 @@ export function accountRoutes(app: App, context: Context): void {
       if (role) users = users.where('role', '=', role);
       if (q) users = users.where(sql<boolean>`strpos(lower(email || ' ' || display_name), lower(${q})) > 0`);
       const ordered = users.orderBy('is_admin', 'desc').orderBy('role').orderBy('email');
-      return (await ordered.limit(limit).offset(offset).execute()).map(toUser);
+      return (await ordered.limit(Math.min(limit, USERS_PAGE_MAX)).offset(offset).execute()).map(toUser);
     },
   );
 

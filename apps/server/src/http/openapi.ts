@@ -6,10 +6,12 @@ import manifest from '../../package.json' with { type: 'json' };
 import type { Access } from '../auth/access';
 import type { App } from './subject';
 
-const BY_TOKEN = [{ bearer: [] }];
-const BY_TOKEN_OR_KEY = [...BY_TOKEN, { basic: [] }, { apiKey: [] }];
+type Security = Record<string, string[]>[];
 
-const SECURITY: Record<Access, Record<string, string[]>[] | typeof BY_TOKEN_OR_KEY> = {
+const BY_TOKEN: Security = [{ bearer: [] }];
+const BY_TOKEN_OR_KEY: Security = [...BY_TOKEN, { basic: [] }, { apiKey: [] }];
+
+const SECURITY: Record<Access, Security> = {
   anyone: [],
   'signed-in': BY_TOKEN,
   manager: BY_TOKEN,
@@ -39,7 +41,7 @@ export async function addOpenApi(app: App): Promise<void> {
     transform(document) {
       const { schema, route } = document;
       const response = { ...(schema?.response ?? { 200: z.unknown() }), default: refusalSchema };
-      const security = SECURITY[route.config?.access ?? 'anyone'] as Record<string, string[]>[];
+      const security = SECURITY[route.config?.access ?? 'anyone'];
       return jsonSchemaTransform({ ...document, schema: { ...schema, response, security } });
     },
   });

@@ -4,6 +4,7 @@ import { dirname, join, posix } from 'node:path';
 import { batched } from '../batched';
 import { codeOf } from '../error-code';
 import { flush } from '../flush';
+import { diskReserve } from './disk-reserve';
 import type { PhotoStore, StoredFile } from './store';
 
 function nullIfAbsent(error: unknown): null {
@@ -18,6 +19,7 @@ interface Folder {
 const flushTogether = batched(1, (folder: Folder, calls: null[]) => flush(folder.path).then(() => calls));
 
 export async function openDiskStore(root: string): Promise<PhotoStore> {
+  const requireRoom = diskReserve(root);
   const folders = new Map<string, Folder>();
 
   async function durableFolder(path: string): Promise<Folder> {
@@ -42,6 +44,7 @@ export async function openDiskStore(root: string): Promise<PhotoStore> {
   await durableFolder(root);
   return {
     async put(key, bytes) {
+      await requireRoom();
       const path = join(root, key);
       const unfinished = `${path}.${randomUUID()}.part`;
       const folder = await durableFolder(dirname(path));

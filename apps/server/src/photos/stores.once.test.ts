@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { program } from '../../../../testing/prerequisites';
 import { keysIn, scratchFolder } from '../../testing';
 import { startS3 } from '../../testing/s3';
@@ -20,6 +20,18 @@ async function expectStoreToWork(store: PhotoStore): Promise<void> {
 describe('On disk', () => {
   test('files are written, read, listed and removed', async () => {
     await expectStoreToWork(await openPhotoStore({ s3Url: null, dataDir: scratchFolder() }));
+  });
+
+  test('the last of the disk is kept for the database, and photos are taken again once there is room', async () => {
+    const dataDir = scratchFolder();
+    const store = await openPhotoStore({ s3Url: null, dataDir });
+    const nearlyFull = { ...(await fs.statfs(dataDir)), bsize: 1024, blocks: 1e9, bavail: 512 * 1024 - 1 };
+    const statfs = vi.spyOn(fs, 'statfs').mockResolvedValue(nearlyFull);
+    const refused = store.put('aa/one.jpg', Buffer.from('x')).finally(() => statfs.mockRestore());
+
+    await expect(refused).rejects.toMatchObject({ code: 'ENOSPC' });
+    await store.put('aa/two.jpg', Buffer.from('x'));
+    expect(await keysIn(store)).toEqual(['aa/two.jpg']);
   });
 
   test('a write that cannot be moved into place fails and leaves no part behind', async () => {
