@@ -65,25 +65,16 @@ const areaLayer = (geometry: RawBuilder<string>, batchSize: number): Layer<AreaS
   keyOf: (area) => area.id,
   geometryOf: (area) => area.geometry,
 
-  reader(db, selection) {
-    let totals: Map<string, AreaTotals> | undefined;
-    return async (after, limit) => {
-      totals ??= await readAreaTotals(db, selection.filters);
-      const areas = await selected(db, selection)
-        .select([
-          sql<string>`level || '-' || code`.as('id'),
-          'level',
-          'code',
-          'name',
-          geometry.as('geometry'),
-        ])
-        .where(allOf(after && sql`(level, code) > ${levelAndCode(after)}`))
-        .orderBy('level')
-        .orderBy('code')
-        .limit(limit)
-        .execute();
-      return areas.map((area) => ({ ...area, totals: totals?.get(area.id) ?? null }));
-    };
+  reader: (db, selection) => async (after, limit) => {
+    const areas = await selected(db, selection)
+      .select([sql<string>`level || '-' || code`.as('id'), 'level', 'code', 'name', geometry.as('geometry')])
+      .where(allOf(after && sql`(level, code) > ${levelAndCode(after)}`))
+      .orderBy('level')
+      .orderBy('code')
+      .limit(limit)
+      .execute();
+    const totals = await readAreaTotals(db, areas, selection.filters);
+    return areas.map((area) => ({ ...area, totals: totals.get(area.id) ?? null }));
   },
 
   async count(db, selection, most) {
@@ -103,5 +94,5 @@ const areaLayer = (geometry: RawBuilder<string>, batchSize: number): Layer<AreaS
 });
 
 /** One outline can be megabytes, so few are read at once. */
-export const areasLayer = areaLayer(sql`geometry::text`, 20);
-export const areasWithoutOutlines = areaLayer(sql`'null'`, 1000);
+export const areasLayer = areaLayer(sql`geometry::text`, 51);
+export const areasWithoutOutlines = areaLayer(sql`'null'`, 5000);

@@ -1,4 +1,4 @@
-import { LOSS_FIGURES, type ReportFilters } from '@landslide/domain';
+import { AREA_LEVELS, LOSS_FIGURES, type ReportFilters } from '@landslide/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { matching } from '../../search/matching';
@@ -18,16 +18,25 @@ const LOSS_SUMS = LOSS_FIGURES.map(
     sql`sum((event_facts -> 'losses' -> ${sql.lit(loss)} #>> '{}')::numeric) filter (where stands_for_event) as ${sql.id(loss)}`,
 );
 
-/** The totals of every area that has a matching report, by the area's id. */
-export async function readAreaTotals(db: Db, filters: ReportFilters): Promise<Map<string, AreaTotals>> {
-  const { rows } = await sql<AreaTotals>`
-    select level || '-' || code as id,
-      count(*) as reports,
-      count(*) filter (where ${IS_LANDSLIDE}) as landslides,
-      count(distinct event_id) filter (where ${IS_WATCHED}) as "warningSigns",
-      ${sql.join(LOSS_SUMS)}
-    from reports, lateral (values (1, area1_code), (2, area2_code)) as area (level, code)
-    where code is not null and not deleted and ${matching(filters)}
-    group by level, code`.execute(db);
+/** The totals of those of the areas that have a matching report, by the area's id. */
+export async function readAreaTotals(
+  db: Db,
+  areas: readonly { level: number; code: string }[],
+  filters: ReportFilters,
+): Promise<Map<string, AreaTotals>> {
+  const byLevel = AREA_LEVELS.map((level) => {
+    const code = sql.id(`area${level}_code`);
+    const codes = areas.filter((area) => area.level === level).map((area) => area.code);
+    return sql`
+      select ${sql.lit(`${level}-`)} || ${code} as id,
+        count(*) as reports,
+        count(*) filter (where ${IS_LANDSLIDE}) as landslides,
+        count(distinct event_id) filter (where ${IS_WATCHED}) as "warningSigns",
+        ${sql.join(LOSS_SUMS)}
+      from reports
+      where ${codes.length > 0} and ${code} = any(${codes}) and not deleted and ${matching(filters)}
+      group by ${code}`;
+  });
+  const { rows } = await sql<AreaTotals>`${sql.join(byLevel, sql` union all `)}`.execute(db);
   return new Map(rows.map((totals) => [totals.id, totals]));
 }
