@@ -1,5 +1,5 @@
 import { canChange, contentOf, DAY_MS, movesOpenTo, URGENCIES, type ListedPhoto } from '@landslide/domain';
-import type { FieldClient, ReportView } from '../../src';
+import { isInOutbox, type FieldClient, type ReportView } from '../../src';
 import type { Surroundings } from '../support/device';
 import { sha256Of } from '../support/node-ports';
 import { sampleContent, sampleForm, samplePhoto } from '../support/samples';
@@ -16,7 +16,9 @@ export interface Turn extends Surroundings {
 }
 
 function pickReport({ client, random }: Turn, isFit: (report: ReportView) => boolean) {
-  return random.pick(client.getSnapshot().reports.filter(isFit));
+  const fit = client.getSnapshot().reports.filter(isFit);
+  // Work on a report that is still on its way meets the most races.
+  return (random.chance(0.7) && random.pick(fit.filter(isInOutbox))) || random.pick(fit);
 }
 
 function pickChangeable(turn: Turn) {
@@ -102,6 +104,6 @@ const weighted = (weights: Partial<Record<ActionName, number>>) =>
 const ANYONE = { sync: 3, signOut: 1, crash: 1, wipeStore: 1, changeLink: 4, changeStorage: 1, setClock: 1 };
 
 export const HABITS = {
-  reporter: weighted({ ...ANYONE, file: 7, edit: 12, withdraw: 2 }),
+  reporter: weighted({ ...ANYONE, file: 9, edit: 20, withdraw: 2 }),
   manager: weighted({ ...ANYONE, sync: 6, decide: 12 }),
 };

@@ -7,7 +7,7 @@ import { checkInvariants } from './invariants';
 import { createLedger } from './ledger';
 import { createPhone, type Phone } from './phone';
 
-const TURNS = 45;
+const TURNS = 60;
 /** Longer than any echo or timeout, so that nothing from the troubled time is still on its way. */
 const CALM_MS = 60_000;
 
@@ -75,17 +75,21 @@ export async function simulate(seed: number, log: (line: string) => void = () =>
   }
   await signInEveryone(surroundings, phones);
 
+  let previous: Phone | undefined;
   for (let count = 1; count <= TURNS; count++) {
-    const phone = count <= phones.length ? phones[count - 1] : random.pick(phones);
+    // Each phone has a first turn. After that, people often do several things in a row.
+    const phone: Phone | undefined =
+      phones[count - 1] ?? (random.chance(0.5) ? previous : random.pick(phones));
+    previous = phone;
     const client = phone && random.pick(phone.clients());
-    if (!client) continue;
+    if (!phone || !client) continue;
     const turn = { ...surroundings, ledger, phone, client, text: `Words of turn ${count}.` };
     const names: (ActionName | undefined)[] = [random.pick(HABITS[phone.role])];
     if (count <= phones.length) names.unshift('changeLink', 'changeStorage');
     for (const name of names)
       if (name) void act(name, turn).catch((error) => say(phone, `${name}: ${error}`));
 
-    await clock.pass(random.pick([300, 1000, 3000, 6000]) ?? 0);
+    await clock.pass(random.pick([30, 300, 500, 2000, 6000]) ?? 0);
     if (random.chance(0.005)) await backend.endSessions();
     if (random.chance(0.01)) {
       // Everyone is away until their tokens have expired.
