@@ -1,4 +1,6 @@
 const BATCH_MAX = 200;
+/** A run that is stuck, on a lock or a dead connection, holds up later calls no longer than this. */
+const PATIENCE_MS = 100;
 
 interface Waiting<Input, Output> {
   input: Input;
@@ -9,20 +11,21 @@ interface Waiting<Input, Output> {
 interface Queue<Input, Output> {
   waiting: Waiting<Input, Output>[];
   running: number;
+  impatience?: NodeJS.Timeout;
 }
 
 /**
  * Turns calls on one target that arrive together into one run, and so one round trip or one flush of the
  * disk. A lone call waits for nobody, and none joins a run that began before it. `run` answers in the order
- * of its inputs, and up to `lanes` runs go on at once.
+ * of its inputs.
  */
 export function batched<Target extends object, Input, Output>(
-  lanes: number,
   run: (target: Target, inputs: Input[]) => Promise<Output[]>,
 ) {
   const queues = new WeakMap<Target, Queue<Input, Output>>();
 
-  async function settle(target: Target, batch: Waiting<Input, Output>[]): Promise<void> {
+  async function settle(target: Target, queue: Queue<Input, Output>, batch: Waiting<Input, Output>[]) {
+    queue.running++;
     try {
       const outputs = await run(
         target,
@@ -32,12 +35,13 @@ export function batched<Target extends object, Input, Output>(
     } catch (error) {
       for (const call of batch) call.reject(error);
     }
+    queue.running--;
+    launch(target, queue);
   }
 
-  async function drain(target: Target, queue: Queue<Input, Output>): Promise<void> {
-    queue.running++;
-    while (queue.waiting.length > 0) await settle(target, queue.waiting.splice(0, BATCH_MAX));
-    queue.running--;
+  function launch(target: Target, queue: Queue<Input, Output>): void {
+    clearTimeout(queue.impatience);
+    while (queue.waiting.length > 0) void settle(target, queue, queue.waiting.splice(0, BATCH_MAX));
   }
 
   return (target: Target, input: Input) =>
@@ -45,9 +49,8 @@ export function batched<Target extends object, Input, Output>(
       const queue = queues.get(target) ?? { waiting: [], running: 0 };
       queues.set(target, queue);
       if (queue.waiting.push({ input, resolve, reject }) > 1) return;
+      if (queue.running > 0) queue.impatience = setTimeout(launch, PATIENCE_MS, target, queue);
       // The other requests that this turn of the event loop has read join the batch first.
-      setImmediate(() => {
-        if (queue.running < lanes) void drain(target, queue);
-      });
+      else setImmediate(launch, target, queue);
     });
 }

@@ -15,7 +15,7 @@ const selectUsers = prepared<UserRow & { session_id: string }>(
    from sessions join users on users.id = user_id where sessions.id = any($1::uuid[])`,
 );
 
-const userOfSession = batched(2, async (db: Db, sessionIds: string[]) => {
+const userOfSession = batched(async (db: Db, sessionIds: string[]) => {
   const users = new Map((await selectUsers(db, [sessionIds])).map((row) => [row.session_id, toUser(row)]));
   return sessionIds.map((id) => users.get(id) ?? null);
 });

@@ -16,7 +16,7 @@ interface Folder {
   path: string;
 }
 
-const flushTogether = batched(1, (folder: Folder, calls: null[]) => flush(folder.path).then(() => calls));
+const flushTogether = batched((folder: Folder, calls: null[]) => flush(folder.path).then(() => calls));
 
 export async function openDiskStore(root: string): Promise<PhotoStore> {
   const requireRoom = diskReserve(root);

@@ -48,7 +48,7 @@ export function readableBy(reader: User, row: ReportRow | undefined): ReportRow 
 }
 
 /** Resolves once the row is committed, or to false if its id is taken. */
-export const insertReport = batched(2, async (db: Db, rows: ReportRow[]) => {
+export const insertReport = batched(async (db: Db, rows: ReportRow[]) => {
   const byId = new Map(rows.map((row) => [row.id, row]));
   const inserted = await insert(db, [JSON.stringify([...byId.values()])]);
   const stored = new Set(inserted.map(({ id }) => byId.get(id)));
