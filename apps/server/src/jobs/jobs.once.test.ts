@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { performance } from 'node:perf_hooks';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createLog } from '../log';
 import { Jobs } from './jobs';
 import { LEASE_MS, UNCONTESTED } from './lease';
@@ -57,4 +58,21 @@ test('Shared jobs run only while the lease is held, and local ones always', asyn
   expect(await whichRun(async () => true)).toEqual([true, true]);
   expect(await whichRun(() => Promise.reject(new Error('No database')))).toEqual([false, true]);
   await stop();
+});
+
+test.each([
+  ['pauses when requests keep the process busy', true, 0.9, true],
+  ['goes straight on when it alone keeps the process busy', false, 0.9, false],
+  ['goes straight on when requests leave time to spare', true, 0.3, false],
+])('A job that gives way %s', async (_case, hasRequest, utilization, pauses) => {
+  const use = vi
+    .spyOn(performance, 'eventLoopUtilization')
+    .mockReturnValue({ idle: 0, active: 0, utilization });
+  onTestFinished(() => use.mockRestore());
+  const jobs = newJobs();
+  if (hasRequest) jobs.noteRequest();
+
+  expect(await Promise.race([jobs.giveWay().then(() => false), Promise.resolve().then(() => true)])).toBe(
+    pauses,
+  );
 });
