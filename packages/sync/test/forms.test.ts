@@ -80,3 +80,12 @@ test('clearing drafts removes their files for good, and leaves the outbox alone'
   expect(reporter.snapshot).toMatchObject({ drafts: [], reports: [{ id: queued }] });
   expect(fileCount()).toBe(0);
 });
+
+test('Submit in one tab spares a photo that a form in another tab has just taken', async () => {
+  const { reporter, id, submit } = await filledForm();
+  const taken = await reporter.addPhoto(id);
+  await submit();
+  await reporter.edit(id, {}, [taken]);
+  await reporter.sync();
+  expect(reporter.report(id).photos).toMatchObject([{ id: taken.id, uploadState: 'done' }]);
+});

@@ -74,3 +74,16 @@ test('a profile change shows at once and after a restart', async () => {
   await reporter.restart();
   expect(reporter.snapshot.session?.user.displayName).toBe('Commune office');
 });
+
+test('a report kept through a sign-out for its notice is brought up to date, although it has closed', async () => {
+  const { reporter, manager, id } = await worldWithReport();
+  await reporter.edit(id, { urgency: 'low' });
+  await reporter.sync();
+  await manager.decide(id, 'verified');
+  await manager.sync();
+  await manager.client.signOut();
+  await reporter.client.withdraw(id);
+  await reporter.sync();
+  await manager.signIn('manager@example.org');
+  expect(manager.report(id)).toMatchObject({ deleted: true, notice: { cause: 'edited' } });
+});

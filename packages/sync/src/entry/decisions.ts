@@ -2,7 +2,9 @@ import type { ErrorBody } from '@landslide/domain';
 import type { Entry, QueuedDecision } from './entry';
 
 export function decisionQueued(entry: Entry, decision: QueuedDecision): Entry {
-  const isDoubleTap = entry.decisions.some(({ to }) => to === decision.to);
+  const isDoubleTap = entry.decisions.some(
+    ({ to, comment }) => to === decision.to && comment === decision.comment,
+  );
   return isDoubleTap ? entry : { ...entry, decisions: [...entry.decisions, decision], wait: null };
 }
 

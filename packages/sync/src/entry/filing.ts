@@ -1,7 +1,8 @@
 import { isDecided, type ListedPhoto, type ReportContent } from '@landslide/domain';
 import type { Entry, Version } from './entry';
-import { formDiscarded } from './forms';
+import { formClosed } from './forms';
 import { changeEveryPhoto, freshPhoto, keepPhotosWhere, remotePhotos } from './held-photos';
+import { editSuperseded } from './notices';
 import { currentVersion, nextUpdatedAt, saysTheSame, versionOf } from './version';
 
 /** Queues a version after all that this device has seen. It replaces any that was still unsent. */
@@ -42,7 +43,7 @@ function withSubmittedVersion(
     return { ...answerForPhotos(entry, photos, nowMs), unsent };
   }
   if (current.deleted) {
-    return { ...entry, notice: { kind: 'edit_superseded', description: content.description } };
+    return editSuperseded(entry, content.description);
   }
   const late = entry.remote?.lateVersion;
   const isRepeat = saysTheSame(said, current) || (late && !entry.unsent && saysTheSame(said, late));
@@ -56,14 +57,14 @@ function withSubmittedVersion(
 }
 
 export function submitted(entry: Entry, submission: Submission, nowMs: number): Entry {
-  return formDiscarded({ ...withSubmittedVersion(entry, submission, nowMs), draft: null });
+  return formClosed({ ...withSubmittedVersion(entry, submission, nowMs), draft: null });
 }
 
 export function withdrawn(entry: Entry, nowMs: number): Entry {
   // Content that the server has refused would take the withdrawal down with it.
   const version = entry.unsent?.refusal && entry.remote ? versionOf(entry.remote) : currentVersion(entry);
   if (!version || version.deleted) return entry;
-  return formDiscarded(queueVersion(entry, { ...version, deleted: true }, nowMs));
+  return formClosed(queueVersion(entry, { ...version, deleted: true }, nowMs));
 }
 
 export function retried(entry: Entry): Entry {

@@ -12,16 +12,19 @@ export function autosaved(entry: Entry, fields: DraftFields, nowMs: number): Ent
   const isKeptAlready = version
     ? restates(fields, version)
     : JSON.stringify(entry.draft?.fields) === JSON.stringify(fields);
-  if (isKeptAlready) return entry.autosave ? { ...entry, autosave: null } : entry;
+  if (isKeptAlready) return entry.autosave ? formClosed(entry) : entry;
   return { ...entry, autosave: form(fields, nowMs) };
 }
 
-export const formDiscarded = (entry: Entry): Entry => dropUnlistedPhotos({ ...entry, autosave: null });
+/** Photos that are no longer listed stay for a day, since a form in another tab may still list them. */
+export const formClosed = (entry: Entry): Entry => ({ ...entry, autosave: null });
+
+export const formDiscarded = (entry: Entry): Entry => dropUnlistedPhotos(formClosed(entry));
 
 /** A report that another tab filed meanwhile cannot become a draft again, so the text waits as an edit. */
 export function draftSaved(entry: Entry, fields: DraftFields, nowMs: number): Entry {
   if (isFiled(entry)) return autosaved(entry, fields, nowMs);
-  return formDiscarded({ ...entry, draft: form(fields, nowMs) });
+  return formClosed({ ...entry, draft: form(fields, nowMs) });
 }
 
 export const draftDeleted = (entry: Entry): Entry =>

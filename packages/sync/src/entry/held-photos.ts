@@ -58,7 +58,7 @@ function localPhotoIds({ autosave, draft, unsent }: Entry): Set<string> {
   return new Set(lists.flatMap((photos) => photos ?? []).map(({ id }) => id));
 }
 
-/** For when a form closes: no one can list its other photos any more. */
+/** For when a person throws a form or a draft away. */
 export function dropUnlistedPhotos(entry: Entry): Entry {
   const local = localPhotoIds(entry);
   const remote = remotePhotos(entry);

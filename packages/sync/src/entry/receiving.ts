@@ -1,6 +1,7 @@
 import type { ErrorBody, OwnerVersion, Report } from '@landslide/domain';
 import { blankEntry, type Entry, type Version } from './entry';
 import { queueVersion } from './filing';
+import { cameTooLate, editSuperseded } from './notices';
 import { saysTheSame, versionOf } from './version';
 
 /** Replies can overtake each other. `updatedAt` tells too, since a restore takes revisions back. */
@@ -20,7 +21,7 @@ function settle(entry: Entry, report: Report): Entry {
   if (!version) return next;
   if (isSameVersion(report, version)) return delivered(next);
   if (!isSameVersion(report.lateVersion, version)) return next;
-  return { ...delivered(next), notice: { kind: version.deleted ? 'withdrawal_too_late' : 'edit_too_late' } };
+  return cameTooLate(delivered(next), version);
 }
 
 /** Takes in the server's copy, from any reply. */
@@ -49,7 +50,7 @@ export function recordAnswered(
   // A withdrawal holds for whatever the other device wrote.
   if (sent.deleted) return queueVersion(entry, { ...versionOf(report), deleted: true }, nowMs);
   if (saysTheSame(report, sent)) return delivered(entry);
-  return { ...delivered(entry), notice: { kind: 'edit_superseded', description: sent.description } };
+  return editSuperseded(delivered(entry), sent.description);
 }
 
 export function recordRefused(entry: Entry, sent: Version, { message }: ErrorBody): Entry {

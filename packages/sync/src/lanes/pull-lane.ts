@@ -7,7 +7,7 @@ import { firstBookmark, readBookmark, rewound, writeBookmark, type Bookmark } fr
 import { dropCache, trimCache } from '../storage/eviction';
 import { blame } from './blame';
 import { fetchPage, type Page } from './fetch-page';
-import { takeIn, type Lane, type LaneContext } from './lane';
+import { fetchReport, takeIn, type Lane, type LaneContext } from './lane';
 import { createPace } from './pace';
 
 /** A manager is watching for new reports; a reporter only for a verdict. */
@@ -57,6 +57,19 @@ export function createPullLane(context: LaneContext, listeners: Listeners) {
     return true;
   }
 
+  /**
+   * A manager's searches bring only what is open now, so a copy from before them could stay stale for good.
+   * The few that must be kept, for a notice or a decision, are fetched one by one.
+   */
+  async function renewHeldCopies(): Promise<void> {
+    await dropCache(entries, listeners.idsInUse());
+    for (const { id } of entries.all().filter(({ isMine }) => !isMine)) {
+      await fetchReport(context, id).catch((error: unknown) => {
+        if (failureOf(error).kind !== 'refused') throw error;
+      });
+    }
+  }
+
   async function apply(bookmark: Bookmark, page: Page): Promise<void> {
     if (page.user) await listeners.onUser(page.user);
     const startsOver = await startOverIfNeeded(bookmark, page.epoch, user());
@@ -93,11 +106,12 @@ export function createPullLane(context: LaneContext, listeners: Listeners) {
     let page: Page;
     try {
       page = await fetchPage(api, bookmark, size);
+      pace.arrived(page.reports.length, size, now() - startMs);
+      if (bookmark.backfill && bookmark.cursor === null) await renewHeldCopies();
     } catch (error) {
       if (failureOf(error).kind === 'unreachable') pace.missed(size, now() - startMs, false);
       return recover(bookmark, error);
     }
-    pace.arrived(page.reports.length, size, now() - startMs);
     await apply(bookmark, page);
     wait = { failures: 0, fromMs: now(), forMs: PULL_EVERY_MS[user().role] };
   }

@@ -36,8 +36,10 @@ export function trimCache(entries: Entries, inUse: readonly string[]): Promise<v
   );
 }
 
-export const dropCache = (entries: Entries) =>
-  evict(
+export function dropCache(entries: Entries, inUse: readonly string[] = []): Promise<void> {
+  const ids = cachedReports(entries).map(({ id }) => id);
+  return evict(
     entries,
-    cachedReports(entries).map(({ id }) => id),
+    ids.filter((id) => !inUse.includes(id)),
   );
+}

@@ -13,6 +13,7 @@ export interface Turn extends Surroundings {
   client: FieldClient;
   /** Words that appear nowhere else in the run. */
   text: string;
+  say(what: string): void;
 }
 
 function pickReport({ client, random }: Turn, isFit: (report: ReportView) => boolean) {
@@ -56,6 +57,7 @@ async function write(turn: Turn, id: string, earlier: ReportView | null): Promis
     photoIds: photos.map((photo) => photo.id),
   };
   await wish(ledger.of(id, phone.email).writings, writing, client.submit(id, content, photos));
+  turn.say(`saved ${id}: ${JSON.stringify(writing)}`);
 }
 
 export const ACTIONS = {

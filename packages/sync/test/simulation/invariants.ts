@@ -64,7 +64,8 @@ async function checkPhotos(report: Report, ledger: Ledger, backend: Backend): Pr
     }
     // The owner removed it, and it stayed listed only because a decision or the other device came between.
     const since = wishes.writings.slice(wishes.writings.findIndex(({ photoIds }) => photoIds.includes(id)));
-    const wasRemoved = isContested(wishes) && since.some(({ photoIds }) => !photoIds.includes(id));
+    const wasCrossed = isContested(wishes) || report.lateVersion !== null;
+    const wasRemoved = wasCrossed && since.some(({ photoIds }) => !photoIds.includes(id));
     assert.ok(report.deleted || wasRemoved, `${report.id} never got its photo ${id}`);
   }
   const isWhole = report.photos.every(({ remoteUrl }) => remoteUrl !== null);

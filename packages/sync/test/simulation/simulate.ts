@@ -3,6 +3,7 @@ import type { Surroundings } from '../support/device';
 import { ONLINE } from '../support/virtual-http';
 import { createSurroundings, START_MS } from '../support/world';
 import { ACTIONS, HABITS, type ActionName, type Turn } from './actions';
+import { describeExchange } from './describe-exchange';
 import { checkInvariants } from './invariants';
 import { createLedger } from './ledger';
 import { createPhone, type Phone } from './phone';
@@ -67,11 +68,7 @@ export async function simulate(seed: number, log: (line: string) => void = () =>
 
   for (const phone of phones) {
     await backend.setRole(phone.email, phone.role);
-    phone.device.onReply = ({ request, reply }) =>
-      say(
-        phone,
-        `${request.method} ${request.url.replace(/^.*\.org|(since|after)=[^&]*/g, '')} ${reply?.status}`,
-      );
+    phone.device.onReply = (sent) => say(phone, describeExchange(sent));
   }
   await signInEveryone(surroundings, phones);
 
@@ -83,7 +80,14 @@ export async function simulate(seed: number, log: (line: string) => void = () =>
     previous = phone;
     const client = phone && random.pick(phone.clients());
     if (!phone || !client) continue;
-    const turn = { ...surroundings, ledger, phone, client, text: `Words of turn ${count}.` };
+    const turn = {
+      ...surroundings,
+      ledger,
+      phone,
+      client,
+      text: `Words of turn ${count}.`,
+      say: (what: string) => say(phone, what),
+    };
     const names: (ActionName | undefined)[] = [random.pick(HABITS[phone.role])];
     if (count <= phones.length) names.unshift('changeLink', 'changeStorage');
     for (const name of names)

@@ -34,8 +34,9 @@ async function buildBackend() {
   let gate = openGate;
   let files = memoryStore(clock);
 
+  // A real connection that fails at either of these is closed, which ends its transaction. This one lives on.
   const query = (text: string, values: unknown[]) =>
-    (text === 'rollback' ? openGate : gate)('sql', () => pglite.query(text, values));
+    (text === 'begin' || text === 'rollback' ? openGate : gate)('sql', () => pglite.query(text, values));
   const db = overPglite({ query } as PGlite);
   await migrate(db);
   const photos: PhotoStore = {
