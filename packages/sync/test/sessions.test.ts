@@ -177,6 +177,24 @@ describe('two tabs', () => {
     await clock.until(() => second.report(id).status === 'submitted', 60_000);
   });
 
+  test("one that failed to read the other's change reads it at its next sync", async () => {
+    const { reporter, openApp, random, clock } = await worldWithReport();
+    const second = await openApp(reporter.device);
+    await second.sync();
+    const sound = reporter.device.storage;
+    reporter.device.storage = async (step, perform) => {
+      if (step.part === 'store' && step.action === 'write')
+        reporter.device.storage = () => Promise.reject(new Error());
+      return perform();
+    };
+    await reporter.client.saveDraft(random.uuid(), sampleForm());
+    await clock.pass(100);
+    expect(second.snapshot.drafts).toHaveLength(0);
+    reporter.device.storage = sound;
+    await second.sync();
+    expect(second.snapshot.drafts).toHaveLength(1);
+  });
+
   test('follow a sign-out and a sign-in', async () => {
     const { reporter, openApp, clock } = await worldWithReport();
     const second = await openApp(reporter.device);

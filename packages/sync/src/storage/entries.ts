@@ -15,6 +15,8 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
   const slots = new Map<string, Slot>();
   const outbox = new Map<string, Entry>();
   const failedIds = new Set<string>();
+  /** Entries whose last read failed. Another tab may have changed them. */
+  const unreadIds = new Set<string>();
   let hasNewDamage = false;
 
   function hold(slot: Slot): Slot {
@@ -35,7 +37,9 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
 
   async function read(id: string): Promise<Slot> {
     const known = slots.get(id) ?? emptySlot(id);
+    unreadIds.add(id);
     const text = await shelf.read(entryName(id));
+    unreadIds.delete(id);
     if (text === known.text) return known;
     const slot = hold(intactSlot(text) ?? (await recoverSlot(shelf, id, text)));
     onChange();
@@ -91,10 +95,11 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
       if (hasChanged) onChange();
       await Promise.all(noting);
     },
-    /** Writes whatever is held only in memory. */
+    /** Writes whatever is held only in memory, and reads what could not be read. */
     async flush(): Promise<void> {
       const unsaved = [...slots.values()].filter(({ isUnsaved }) => isUnsaved);
-      for (const { entry } of unsaved) await note(entry.id, (same) => same);
+      for (const id of [...unsaved.map(({ entry }) => entry.id), ...unreadIds])
+        await note(id, (same) => same);
     },
     /** True once after a damaged value is found, since the server may hold what it said. */
     takeNewDamage(): boolean {

@@ -38,6 +38,8 @@ async function heal(surroundings: Surroundings, phones: Phone[]): Promise<void> 
     device.link = ONLINE;
     device.storage = async (_step, perform) => perform();
   }
+  // An app that is stuck on an error screen would not find out that its sign-in has expired.
+  for (const client of phones.flatMap((phone) => phone.clients())) void client.open();
   await clock.pass(CALM_MS);
   await signInEveryone(surroundings, phones);
 
