@@ -26,7 +26,13 @@ export function openPostgres(url: string, connections: number): Db {
     async connect() {
       const client = await pool.connect();
       return {
-        query: (text, values) => client.query({ text, values, name: preparedName(text) }),
+        // The driver's own promise keeps each result's rows alive long enough to slow garbage collection.
+        query: (text, values) =>
+          new Promise((resolve, reject) => {
+            client.query({ text, values, name: preparedName(text) }, (error: Error | null, result) =>
+              error ? reject(error) : resolve(result),
+            );
+          }),
         release: (isBroken) => {
           client.release(isBroken);
         },
