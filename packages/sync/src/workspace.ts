@@ -42,7 +42,7 @@ export async function openWorkspace({ ports, sessions, link, onChange }: Parts, 
   const entries = await openEntries(ports, shelf, onChange);
   const transport = createTransport(ports, link.answered);
   const background = createBackground(() => ports.onFault({ stage: 'save', code: 'storage_failed' }));
-  const list = createLister();
+  const list = createLister(entries);
 
   function setSession(change: Partial<Session>): boolean {
     const next = { ...session, ...change };
@@ -100,7 +100,7 @@ export async function openWorkspace({ ports, sessions, link, onChange }: Parts, 
     },
     view: () => ({
       session,
-      ...list(entries.all(), session.user, { nowMs: ports.clock.now(), pause: link.pause(), uploadingId }),
+      ...list(session.user, { nowMs: ports.clock.now(), pause: link.pause(), uploadingId }),
       damagedCount: entries.damagedIds.size,
       syncing: scheduler.isRunning(),
       storageFailing: entries.isFailing() || pull.isFailing(),

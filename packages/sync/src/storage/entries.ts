@@ -17,10 +17,12 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
   const failedIds = new Set<string>();
   /** Entries whose last read failed. Another tab may have changed them. */
   const unreadIds = new Set<string>();
+  let changed = new Map<string, Entry>();
   let hasNewDamage = false;
 
   function hold(slot: Slot): Slot {
     const { id } = slot.entry;
+    if (slot.entry !== slots.get(id)?.entry) changed.set(id, slot.entry);
     if (isBlank(slot.entry) && !slot.isUnsaved) slots.delete(id);
     else slots.set(id, slot);
     if (hasUnsentWork(slot.entry)) outbox.set(id, slot.entry);
@@ -100,6 +102,12 @@ export async function openEntries(ports: Ports, shelf: Shelf, onChange: () => vo
       const unsaved = [...slots.values()].filter(({ isUnsaved }) => isUnsaved);
       for (const id of [...unsaved.map(({ entry }) => entry.id), ...unreadIds])
         await note(id, (same) => same);
+    },
+    /** The entries that have changed since the last call. A removed one is blank. */
+    takeChanged(): Map<string, Entry> {
+      const taken = changed;
+      changed = new Map();
+      return taken;
     },
     /** True once after a damaged value is found, since the server may hold what it said. */
     takeNewDamage(): boolean {

@@ -1,6 +1,7 @@
 import type { User } from '@landslide/domain';
 import type { Entry } from '../entry/entry';
-import { isInOutbox, type Draft, type ReportView, type Snapshot } from '../snapshot';
+import type { Draft, ReportView, Snapshot } from '../snapshot';
+import type { Entries } from '../storage/entries';
 import { deliveryOf, type Activity } from './delivery';
 import { reportViewOf } from './report-view';
 
@@ -10,53 +11,63 @@ export const NO_LISTS: Lists = { reports: [], drafts: [], openForms: [] };
 
 const newestFirst = (a: string, b: string) => Number(a < b) - Number(a > b);
 
-function keepIfSame<Item>(before: readonly Item[], after: Item[], isSame: (a: Item, b?: Item) => boolean) {
-  return before.length === after.length && before.every((item, index) => isSame(item, after[index]))
-    ? before
-    : after;
+/** Replaces the items of these entries, and keeps the list itself when it has none before or after. */
+function updated<Item extends { id: string }>(
+  list: readonly Item[],
+  entries: ReadonlyMap<string, Entry>,
+  itemOf: (entry: Entry) => Item | null,
+  timeOf: (item: Item) => string,
+): readonly Item[] {
+  const kept = list.filter(({ id }) => !entries.has(id));
+  const fresh = [...entries.values()].map(itemOf).filter((item) => item !== null);
+  if (fresh.length === 0 && kept.length === list.length) return list;
+  return [...fresh, ...kept].sort((a, b) => newestFirst(timeOf(a), timeOf(b)) || newestFirst(a.id, b.id));
 }
 
-function listForms(before: readonly Draft[], entries: readonly Entry[], slot: 'draft' | 'autosave') {
-  const forms: Draft[] = [];
-  for (const { id, [slot]: form } of entries) if (form) forms.push({ id, ...form });
-  forms.sort((a, b) => newestFirst(a.savedAt, b.savedAt));
-  return keepIfSame(before, forms, (a, b) => a.fields === b?.fields);
+/** The view of an unchanged entry can still change with its wait, or when its photo's turn comes. */
+function isCurrent(view: ReportView, entry: Entry, activity: Activity): boolean {
+  const isUploadShown = view.photos.every(
+    ({ id, uploadState }) => (uploadState === 'uploading') === (id === activity.uploadingId),
+  );
+  if (!isUploadShown || !('nextTryAt' in view.delivery)) return isUploadShown;
+  const delivery = deliveryOf(entry, activity);
+  return 'nextTryAt' in delivery && delivery.nextTryAt === view.delivery.nextTryAt;
 }
 
-/** Builds the snapshot's lists, keeping the identity of whatever has not changed. */
-export function createLister() {
-  let views = new WeakMap<Entry, ReportView | null>();
-  let last: { lists: Lists; user: User | null } = { lists: NO_LISTS, user: null };
+/** Keeps the snapshot's lists up to date, redoing only what has changed. */
+export function createLister(entries: Entries) {
+  const views = new WeakMap<Entry, ReportView | null>();
+  let lists = NO_LISTS;
+  let lastUser: User | null = null;
 
-  /** The view of an unchanged entry can still change with its wait, or when its photo's turn comes. */
-  function isCurrent(view: ReportView | null, entry: Entry, activity: Activity): boolean {
-    if (!view || !isInOutbox(view)) return true;
-    const isUploadShown = view.photos.every(
-      ({ id, uploadState }) => (uploadState === 'uploading') === (id === activity.uploadingId),
-    );
-    if (!isUploadShown || !('nextTryAt' in view.delivery)) return isUploadShown;
-    const delivery = deliveryOf(entry, activity);
-    return 'nextTryAt' in delivery && delivery.nextTryAt === view.delivery.nextTryAt;
-  }
-
-  return (entries: readonly Entry[], user: User, activity: Activity): Lists => {
-    if (user !== last.user) views = new WeakMap();
-    const reports: ReportView[] = [];
-    for (const entry of entries) {
-      let view = views.get(entry);
-      if (view === undefined || !isCurrent(view, entry, activity)) {
-        view = reportViewOf(entry, user, activity);
-        views.set(entry, view);
-      }
-      if (view) reports.push(view);
+  return (user: User, activity: Activity): Lists => {
+    const changed = entries.takeChanged();
+    if (user !== lastUser) for (const entry of entries.all()) changed.set(entry.id, entry);
+    lastUser = user;
+    const toRedraw = new Map(changed);
+    for (const entry of entries.outbox()) {
+      const view = views.get(entry);
+      if (view && !isCurrent(view, entry, activity)) toRedraw.set(entry.id, entry);
     }
-    reports.sort((a, b) => newestFirst(a.createdAt, b.createdAt) || newestFirst(a.id, b.id));
-    const lists = {
-      reports: keepIfSame(last.lists.reports, reports, (a, b) => a === b),
-      drafts: listForms(last.lists.drafts, entries, 'draft'),
-      openForms: listForms(last.lists.openForms, entries, 'autosave'),
+    if (toRedraw.size === 0) return lists;
+
+    function viewOf(entry: Entry): ReportView | null {
+      const view = reportViewOf(entry, user, activity);
+      views.set(entry, view);
+      return view;
+    }
+    const forms = (list: readonly Draft[], slot: 'draft' | 'autosave') =>
+      updated(
+        list,
+        changed,
+        ({ id, [slot]: form }) => form && { id, ...form },
+        ({ savedAt }) => savedAt,
+      );
+    lists = {
+      reports: updated(lists.reports, toRedraw, viewOf, ({ createdAt }) => createdAt),
+      drafts: forms(lists.drafts, 'draft'),
+      openForms: forms(lists.openForms, 'autosave'),
     };
-    last = { lists, user };
     return lists;
   };
 }
