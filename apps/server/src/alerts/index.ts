@@ -1,3 +1,13 @@
 import type { Subject } from '../http/subject';
+import { addCap } from './cap/routes';
+import { tellManagers } from './mail/tell-managers';
+import { deliverWebhooks, POLL_MS } from './webhooks/deliver';
+import { webhookRoutes } from './webhooks/routes';
 
-export const alerts: Subject = () => undefined;
+/** The outlets that tell others of a report. Each follows the change cursor in the background. */
+export const alerts: Subject = (app, context) => {
+  addCap(app, context);
+  webhookRoutes(app, context);
+  context.jobs.add({ name: 'webhooks', everyMs: POLL_MS, run: (signal) => deliverWebhooks(context, signal) });
+  context.jobs.add({ name: 'urgent-mail', everyMs: 1000, run: (signal) => tellManagers(context, signal) });
+};

@@ -1,0 +1,52 @@
+import {
+  classify,
+  fieldNote,
+  LIMITS,
+  LOSS_FIGURES,
+  noteSentence,
+  PHENOMENA,
+  type Language,
+  type Report,
+} from '@landslide/domain';
+import { coordinatesOf, placeOf } from '../place-of';
+
+/** CAP takes neither `Z` nor milliseconds, and writes UTC as -00:00. */
+export const capTime = (instant: string) => `${instant.slice(0, 19)}-00:00`;
+
+function parametersOf({ id, assessment }: Report) {
+  const losses = LOSS_FIGURES.map((figure) => ({ valueName: figure, value: assessment?.[figure] ?? null }));
+  return [{ valueName: 'reportId', value: id }, ...losses.filter(({ value }) => value !== null)];
+}
+
+/** The circle shows how well the position is known, not how far the danger reaches. */
+function areaOf(report: Report) {
+  const isCorrected = report.assessment?.lat != null;
+  const radiusM = Math.max(LIMITS.goodAccuracyM, isCorrected ? 0 : report.accuracyM);
+  return {
+    areaDesc: placeOf(report),
+    circle: `${coordinatesOf(report)} ${(radiusM / 1000).toFixed(3)}`,
+    geocode: report.areas.map(({ level, code }) => ({ valueName: `level${level}`, value: code })),
+  };
+}
+
+/** One `info` block. The schema fixes the order of its elements. */
+export function capInfo(report: Report, language: Language, publicUrl: string) {
+  const { type, cap } = classify(report);
+  const { label, advice } = PHENOMENA[type];
+  return {
+    language,
+    category: cap.categories,
+    event: label[language],
+    responseType: cap.responseType,
+    urgency: cap.urgency,
+    severity: report.urgency === 'critical' ? 'Extreme' : 'Severe',
+    certainty: cap.certainty,
+    onset: capTime(report.eventAt),
+    headline: `${label[language]}: ${placeOf(report)}`,
+    description: [report.description, ...fieldNote(report, language).map(noteSentence)].join('\n'),
+    instruction: advice[language],
+    web: `${publicUrl}/app/report/${report.id}`,
+    parameter: parametersOf(report),
+    area: areaOf(report),
+  };
+}

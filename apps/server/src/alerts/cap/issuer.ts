@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import { instant } from '../../clock';
+import type { Context } from '../../context';
+import { toReport } from '../../reports/wire';
+import { IS_URGENT, type Follower } from '../follow';
+import { messagesOwed } from './messages';
+
+/** Issues an Alert, Update or Cancel for each change to a confirmed High or Critical report. */
+export function capIssuer({ clock, publicUrl }: Context): Follower {
+  return {
+    name: 'cap',
+    where: sql<boolean>`(reports.confirmed_at is not null and ${IS_URGENT})`,
+    async take(trx, rows) {
+      const issued = await trx
+        .selectFrom('cap_messages')
+        .select(['id', 'report_id', 'type', 'sender', 'sent_at', 'digest'])
+        .where(
+          'report_id',
+          'in',
+          rows.map(({ id }) => id),
+        )
+        .orderBy('position')
+        .execute();
+      const issuer = { publicUrl: publicUrl(), now: instant(clock) };
+      const owed = rows.flatMap((row) =>
+        messagesOwed(
+          toReport(row),
+          issued.filter(({ report_id }) => report_id === row.id),
+          issuer,
+        ),
+      );
+      if (owed.length > 0) await trx.insertInto('cap_messages').values(owed).execute();
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import { idSchema } from '@landslide/domain';
+import { z } from 'zod';
+import { instant } from '../../clock';
+import type { Context } from '../../context';
+import { notFound } from '../../http/refusal';
+import type { App } from '../../http/subject';
+import { catchUp } from '../follow';
+import { capIssuer } from './issuer';
+import { xmlDocument } from './xml';
+
+const FEED_ENTRIES = 200;
+const ISSUE_EVERY_MS = 5000;
+const TITLE = 'Landslide Field Reporting';
+
+const feedQuerySchema = z.object({
+  before: z.coerce.number().int().min(1).optional().describe('From the `next` link'),
+  api_key: z.string().optional(),
+});
+
+export function addCap(app: App, context: Context): void {
+  const { db, clock, jobs, publicUrl } = context;
+  const config = { access: 'feed-reader' } as const;
+  const issuer = capIssuer(context);
+  jobs.add({ name: 'cap', everyMs: ISSUE_EVERY_MS, run: (signal) => catchUp(db, issuer, signal) });
+
+  app.get(
+    '/cap/feed.atom',
+    { config, schema: { summary: 'CAP 1.2 messages, newest first', querystring: feedQuerySchema } },
+    async ({ query: { before, api_key: key } }, reply) => {
+      await catchUp(db, issuer);
+      const messages = await db
+        .selectFrom('cap_messages')
+        .select(['position', 'id', 'type', 'headline', 'sent_at'])
+        .where('position', '<', before ?? Number.MAX_SAFE_INTEGER)
+        .orderBy('position', 'desc')
+        .limit(FEED_ENTRIES)
+        .execute();
+
+      // A reader that can only put its key in the address needs it in each link too.
+      const href = (path: string, query: Record<string, string> = {}) => {
+        const search = new URLSearchParams({ ...query, ...(key && { api_key: key }) }).toString();
+        return `${publicUrl()}/cap/${path}${search && `?${search}`}`;
+      };
+      const oldest = messages.at(FEED_ENTRIES - 1);
+      const feed = {
+        '@xmlns': 'http://www.w3.org/2005/Atom',
+        id: `${publicUrl()}/cap/feed.atom`,
+        title: TITLE,
+        author: { name: TITLE },
+        updated: messages[0]?.sent_at ?? instant(clock),
+        link: [
+          { '@rel': 'self', '@href': href('feed.atom') },
+          ...(oldest
+            ? [{ '@rel': 'next', '@href': href('feed.atom', { before: String(oldest.position) }) }]
+            : []),
+        ],
+        entry: messages.map(({ id, type, headline, sent_at }) => ({
+          id: `urn:uuid:${id}`,
+          title: `${type}: ${headline}`,
+          updated: sent_at,
+          link: { '@rel': 'alternate', '@type': 'application/cap+xml', '@href': href(`${id}.xml`) },
+        })),
+      };
+      return reply.type('application/atom+xml; charset=utf-8').send(xmlDocument({ feed }));
+    },
+  );
+
+  app.get(
+    '/cap/:id.xml',
+    {
+      config,
+      schema: { summary: "One CAP message, or a report's latest", params: z.object({ id: idSchema }) },
+    },
+    async ({ params: { id } }, reply) => {
+      await catchUp(db, issuer);
+      const { xml } = await db
+        .selectFrom('cap_messages')
+        .select('xml')
+        .where((where) => where('id', '=', id).or('report_id', '=', id))
+        .orderBy('position', 'desc')
+        .limit(1)
+        .executeTakeFirstOrThrow(() => notFound('alert'));
+      return reply.type('application/cap+xml; charset=utf-8').send(xml);
+    },
+  );
+}

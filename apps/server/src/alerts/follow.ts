@@ -1,0 +1,44 @@
+import { isUrgent, URGENCIES } from '@landslide/domain';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { takeLock } from '../db/lock';
+import type { Db } from '../db/schema';
+import { readChanges } from '../reports/changes';
+import type { ReportRow } from '../reports/tables';
+
+const PAGE_ROWS = 200;
+
+export const IS_URGENT = sql<boolean>`(reports.urgency = any(${URGENCIES.filter(isUrgent)}) and not reports.deleted)`;
+
+export interface Follower {
+  name: string;
+  where: Expression<SqlBool>;
+  /** Runs in the transaction that moves the cursor, so a crash neither skips nor repeats a change. */
+  take(trx: Db, rows: ReportRow[]): Promise<void>;
+}
+
+async function takePage(trx: Db, follower: Follower): Promise<{ more: boolean }> {
+  const { name, where } = follower;
+  await takeLock(trx, `follower ${name}`);
+  const stored = await trx
+    .selectFrom('followers')
+    .select('cursor')
+    .where('name', '=', name)
+    .executeTakeFirst();
+  const { rows, cursor, more } = await readChanges(trx, { since: stored?.cursor, limit: PAGE_ROWS, where });
+  if (rows.length > 0) await follower.take(trx, rows);
+  if (cursor !== stored?.cursor) {
+    await trx
+      .insertInto('followers')
+      .values({ name, cursor })
+      .onConflict((conflict) => conflict.column('name').doUpdateSet({ cursor }))
+      .execute();
+  }
+  return { more };
+}
+
+/** Hands a follower every change that it has not seen. Filing a report pays nothing for it. */
+export async function catchUp(db: Db, follower: Follower, signal?: AbortSignal): Promise<void> {
+  let more = true;
+  while (more && !signal?.aborted)
+    ({ more } = await db.transaction().execute((trx) => takePage(trx, follower)));
+}

@@ -1,0 +1,60 @@
+import { expect, it } from 'vitest';
+import { later, makePhoto, testServer } from '../../../testing';
+
+async function office(options = {}) {
+  const server = await testServer(options);
+  await server.signIn('manager', 'duty@example.org');
+  const tell = () => server.context.jobs.run('urgent-mail');
+  return { server, reporter: await server.signIn(), tell };
+}
+
+it('tells managers once of an urgent record, without waiting for its photos', async () => {
+  const { server, reporter, tell } = await office();
+  const photo = await makePhoto();
+  const { id } = await reporter.file({ photos: [photo.listed], placeName: 'Sa Pa' });
+  await reporter.file({ urgency: 'medium' });
+  await tell();
+  expect(server.mails).toMatchObject([
+    { to: 'duty@example.org', subject: expect.stringMatching(/High: Mudslide/) },
+  ]);
+  expect(server.mails[0].text).toContain(`/app/report/${id}`);
+
+  await reporter.upload(id, photo.listed.id, photo.file);
+  server.advance(60_000);
+  await tell();
+  expect(server.mails).toHaveLength(1);
+});
+
+it('gathers a burst into one mail a minute later, critical first and withdrawn left out', async () => {
+  const { server, reporter, tell } = await office();
+  const raised = await reporter.file();
+  await tell();
+  for (let count = 0; count < 24; count++) await reporter.file();
+  const withdrawn = await reporter.file();
+  await tell();
+  await reporter.file({ id: withdrawn.id, deleted: true, updatedAt: later(1) });
+  await reporter.file({ id: raised.id, urgency: 'critical', updatedAt: later(1) });
+  await tell();
+  expect(server.mails).toHaveLength(1);
+
+  server.advance(60_000);
+  await tell();
+  expect(server.mails[1].subject).toBe('25 urgent landslide reports');
+  expect(server.mails[1].text).toMatch(/^Critical: .*And 5 more/s);
+});
+
+it('tries a failed address again, and tells the others once meanwhile', async () => {
+  const delivered = [];
+  let bouncing = 'duty@example.org';
+  const send = async ({ to }) =>
+    to === bouncing ? Promise.reject(new Error('Mailbox full')) : delivered.push(to);
+  const { server, reporter, tell } = await office({ mailer: { send } });
+  await server.signIn('manager', 'night@example.org');
+  await reporter.file();
+  await tell();
+
+  bouncing = '';
+  server.advance(60_000);
+  await tell();
+  expect(delivered).toEqual(['night@example.org', 'duty@example.org']);
+});

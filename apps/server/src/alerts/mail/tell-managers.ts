@@ -1,0 +1,95 @@
+import { DAY_MS } from '@landslide/domain';
+import { instant } from '../../clock';
+import type { Context } from '../../context';
+import { toReport } from '../../reports/wire';
+import { catchUp, IS_URGENT, type Follower } from '../follow';
+import { urgentMail } from './compose';
+
+/** After a mail, a manager's next one waits this long and gathers all that arrives meanwhile. */
+const QUIET_MS = 60_000;
+const REPORTS_SHOWN_MAX = 20;
+
+/** Notes each report once for each urgent level that it reaches. */
+const arrivalNoter = ({ clock }: Context): Follower => ({
+  name: 'urgent-mail',
+  where: IS_URGENT,
+  async take(trx, rows) {
+    const noted_at = instant(clock);
+    await trx
+      .insertInto('urgent_arrivals')
+      .values(rows.map(({ id, urgency }) => ({ report_id: id, urgency, noted_at })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  },
+});
+
+function managersOwed({ db, clock }: Context, newest: number) {
+  return db
+    .selectFrom('users')
+    .leftJoin('urgent_mail', 'user_id', 'id')
+    .select(['id', 'email', 'told_up_to'])
+    .where('role', '=', 'manager')
+    .where((where) =>
+      where('user_id', 'is', null).or(where('told_up_to', '<', newest).and('next_at', '<=', instant(clock))),
+    )
+    .execute();
+}
+
+/** Returns whether there was anything to say. */
+async function mailArrivals(context: Context, to: string, after: number, upTo: number): Promise<boolean> {
+  const { db, clock, mailer, publicUrl } = context;
+  const rows = await db
+    .selectFrom('urgent_arrivals as arrival')
+    .innerJoin('reports', (join) =>
+      join.onRef('reports.id', '=', 'arrival.report_id').onRef('reports.urgency', '=', 'arrival.urgency'),
+    )
+    .selectAll('reports')
+    .select(({ fn }) => fn.countAll<number>().over().as('total'))
+    .where('arrival.position', '>', after)
+    .where('arrival.position', '<=', upTo)
+    // A new manager is not sent the whole history.
+    .where('arrival.noted_at', '>', instant(clock, -DAY_MS))
+    .where(IS_URGENT)
+    .orderBy((by) => by('reports.urgency', '=', 'critical'), 'desc')
+    .orderBy('arrival.position')
+    .limit(REPORTS_SHOWN_MAX)
+    .execute();
+  if (!rows[0]) return false;
+  await mailer.send({
+    to,
+    ...urgentMail(
+      rows.map((row) => toReport(row)),
+      rows[0].total,
+      publicUrl(),
+    ),
+  });
+  return true;
+}
+
+/** Each manager has their own progress, so one address that bounces costs the others nothing. */
+export async function tellManagers(context: Context, signal: AbortSignal): Promise<void> {
+  const { db, clock, log } = context;
+  await catchUp(db, arrivalNoter(context), signal);
+  const { newest } = await db
+    .selectFrom('urgent_arrivals')
+    .select(({ fn }) => fn.max<number | null>('position').as('newest'))
+    .executeTakeFirstOrThrow();
+  if (newest === null) return;
+
+  for (const manager of await managersOwed(context, newest)) {
+    if (signal.aborted) return;
+    const progress = { told_up_to: manager.told_up_to ?? 0, next_at: instant(clock, QUIET_MS) };
+    try {
+      if (!(await mailArrivals(context, manager.email, progress.told_up_to, newest)))
+        progress.next_at = instant(clock);
+      progress.told_up_to = newest;
+    } catch (err) {
+      log.warn({ err }, 'Mail about urgent reports could not be sent');
+    }
+    await db
+      .insertInto('urgent_mail')
+      .values({ user_id: manager.id, ...progress })
+      .onConflict((conflict) => conflict.column('user_id').doUpdateSet(progress))
+      .execute();
+  }
+}
