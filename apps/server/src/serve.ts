@@ -1,3 +1,4 @@
+import { offerDumps } from './backup/channel';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
 import { embeddedUpkeep } from './db/upkeep';
@@ -20,12 +21,20 @@ export async function serve(config: Config): Promise<Listening> {
       photos: await openPhotoStore(config),
       log: createLog(config.logLevel),
     };
+    const stopDumps = config.databaseUrl ? null : await offerDumps(db, config.dataDir);
     const listening = config.databaseUrl
       ? await listen(surroundings, databaseLease(db, 'jobs'))
       : await listen(surroundings, UNCONTESTED, (_app, { jobs }) => {
           jobs.add(embeddedUpkeep(db));
         });
-    return { ...listening, close: () => listening.close().finally(() => db.destroy()) };
+    return {
+      ...listening,
+      close: () =>
+        listening
+          .close()
+          .finally(stopDumps)
+          .finally(() => db.destroy()),
+    };
   } catch (error) {
     await db.destroy();
     throw error;

@@ -1,0 +1,99 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { sql } from 'kysely';
+import type { Config } from '../config';
+import { applyMigrations } from '../db/migrate';
+import { connectDatabase } from '../db/open';
+import type { Db } from '../db/schema';
+import { openDiskStore } from '../photos/disk-store';
+import { openPhotoStore } from '../photos/open-store';
+import { beginEpoch } from '../reports/epoch';
+import { allPhotosOf } from '../reports/versions';
+import { StartupError } from '../startup-error';
+import { copyPhotos } from './copy-photos';
+import {
+  filesIn,
+  manifestSchema,
+  pathsIn,
+  readDump,
+  reportsIn,
+  type DumpLine,
+  type Manifest,
+} from './format';
+import { columnsOf, tableNames } from './tables';
+
+async function readManifest(folder: string): Promise<Manifest> {
+  const file = pathsIn(folder).manifest;
+  if (!existsSync(file))
+    throw new StartupError(`${folder} is not a finished backup: it has no manifest.json.`);
+  const manifest = manifestSchema.safeParse(JSON.parse(await readFile(file, 'utf8')));
+  if (!manifest.success)
+    throw new StartupError('The backup was written by a newer release. Upgrade this server.');
+  return manifest.data;
+}
+
+async function insertRows(trx: Db, table: string, rows: unknown[]): Promise<void> {
+  const columns = sql.join((await columnsOf(trx, table)).map(({ name }) => sql.id(name)));
+  await sql`
+    insert into ${sql.id(table)} (${columns}) overriding system value
+    select ${columns} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)}::text::json)`.execute(
+    trx,
+  );
+}
+
+async function advanceSequences(trx: Db): Promise<void> {
+  for (const table of await tableNames(trx)) {
+    for (const { name, sequence } of await columnsOf(trx, table)) {
+      if (sequence)
+        await sql`select setval(${sequence}::text::regclass, max(${sql.id(name)})) from ${sql.id(table)}`.execute(
+          trx,
+        );
+    }
+  }
+}
+
+/** A photo that the backup lacks is owed again, so a phone that still has it sends it. */
+function markOwed(line: DumpLine, missing: ReadonlySet<string | null>): void {
+  for (const photo of reportsIn(line).flatMap(allPhotosOf)) if (missing.has(photo.key)) photo.key = null;
+}
+
+async function load(trx: Db, config: Config, folder: string, manifest: Manifest): Promise<void> {
+  if ((await tableNames(trx)).includes('migrations')) {
+    throw new StartupError(
+      'The database is in use already. Restore into a new DATA_DIR or an empty database.',
+    );
+  }
+  const paths = pathsIn(folder);
+  const [from, to] = [await openDiskStore(paths.photos), await openPhotoStore(config)];
+  const missing = new Set(manifest.missingPhotos);
+
+  for await (const line of readDump(paths.database)) {
+    // The rows go into the tables of their own release, and later migrations then carry them forward.
+    if ('migrations' in line) await applyMigrations(trx, line.migrations);
+    if (!('table' in line)) continue;
+    markOwed(line, missing);
+    const [damaged] = await copyPhotos(filesIn(line), from, to);
+    if (damaged) {
+      throw new StartupError(
+        `The backup's photo ${damaged} is missing or damaged. To restore without it, add it to missingPhotos in manifest.json.`,
+      );
+    }
+    await insertRows(trx, line.table, line.rows);
+  }
+  await advanceSequences(trx);
+  await applyMigrations(trx);
+  await beginEpoch(trx);
+}
+
+/** Loads a backup into an empty database of either kind, all or nothing. */
+export async function restore(config: Config, folder: string): Promise<Manifest> {
+  const manifest = await readManifest(folder);
+  const db = await connectDatabase(config);
+  try {
+    await db.transaction().execute((trx) => load(trx, config, folder, manifest));
+    await sql`analyze`.execute(db);
+    return manifest;
+  } finally {
+    await db.destroy();
+  }
+}
