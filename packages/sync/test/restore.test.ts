@@ -95,3 +95,19 @@ test('the reports of a deleted account are not sent again under a new account at
   await reporter.signIn('reporter@example.org');
   expect(reporter.snapshot.reports).toEqual([]);
 });
+
+test('the text of a late edit that a restore takes away stays on the phone', async () => {
+  const { reporter, manager, id, backend } = await worldWithReport();
+  await manager.sync();
+  await manager.decide(id, 'verified', 'Seen on site.');
+  await manager.sync();
+  const restore = await backend.backUp();
+  await reporter.edit(id, EDIT);
+  await reporter.sync();
+
+  await restore();
+  await reporter.sync();
+  expect(reporter.client.getSnapshot().reports).toMatchObject([
+    { status: 'verified', lateVersion: null, notice: { kind: 'edit_superseded', ...EDIT } },
+  ]);
+});

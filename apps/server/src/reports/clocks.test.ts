@@ -52,3 +52,11 @@ test('A report that was valid at Submit is accepted when an offline edit is the 
     clockDoubtful: true,
   });
 });
+
+test('an event time that was corrected after a fast clock was put right is taken', async () => {
+  const reporter = await (await testServer()).signIn();
+  const ahead = later(400 * DAY_MS);
+  const { id } = await reporter.file({ eventAt: ahead, createdAt: ahead, updatedAt: ahead });
+  const corrected = await reporter.file({ id, eventAt: later(-1000), updatedAt: later(400 * DAY_MS + 1) });
+  expect(corrected.eventAt).toBe(later(-1000));
+});

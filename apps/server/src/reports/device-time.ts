@@ -9,9 +9,17 @@ export const queueingOf = (upload: ReportUpload) =>
  * The limits hold against the device's own time, so neither a wrong clock nor a long wait is refused.
  * An event time that was right at Submit stays right, even if the report was edited before it was sent.
  */
-export function eventTimeRefusal(upload: ReportUpload, submittedAt?: string): Refusal | null {
-  if (submittedAt && !eventTimeProblem(upload.eventAt, Date.parse(submittedAt))) return null;
-  const problem = eventTimeProblem(upload.eventAt, Date.parse(upload.updatedAt));
+export function eventTimeRefusal(
+  upload: ReportUpload,
+  receivedAt: string,
+  submittedAt?: string,
+): Refusal | null {
+  const problemAt = (time: string) => eventTimeProblem(upload.eventAt, Date.parse(time));
+  if (submittedAt && !problemAt(submittedAt)) return null;
+  // `updatedAt` never goes back, so once a clock that was a year fast is put right, no true time would pass.
+  const isYearAhead = Date.parse(upload.updatedAt) - Date.parse(receivedAt) > LIMITS.eventPastMs;
+  if (isYearAhead && !problemAt(receivedAt)) return null;
+  const problem = problemAt(upload.updatedAt);
   return problem && invalidFields({ eventAt: problem });
 }
 

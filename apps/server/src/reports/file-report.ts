@@ -40,7 +40,7 @@ export async function fileReport(
   const { db, clock, areas } = context;
   const arrival = { id, ownerId: owner.id, upload, at: instant(clock) };
 
-  const timeRefusal = eventTimeRefusal(upload, queueingOf(upload)?.at);
+  const timeRefusal = eventTimeRefusal(upload, arrival.at, queueingOf(upload)?.at);
   if (!timeRefusal) {
     const row = newRow(arrival, areas);
     if (await insertReport(db, row)) return namedReport(db, row, owner);

@@ -28,7 +28,7 @@ function edit(
   areas: AreaLocator,
 ): ReportPatch {
   const isRetimed = version.eventAt !== row.event_at;
-  const refusal = isRetimed && eventTimeRefusal(upload);
+  const refusal = isRetimed && eventTimeRefusal(upload, at);
   if (refusal) throw refusal;
 
   const isMoved = version.lat !== row.lat || version.lng !== row.lng;

@@ -24,10 +24,20 @@ function settle(entry: Entry, report: Report): Entry {
   return cameTooLate(delivered(next), version);
 }
 
+/** The server holds one late version. If a restore or the owner's other device takes it, its text stays here. */
+function keepLostLateText(entry: Entry, report: Report): Entry {
+  const late = entry.remote?.lateVersion;
+  if (!entry.isMine || !late) return entry;
+  const isReplacedFromHere = entry.unsent && isSameVersion(report.lateVersion, entry.unsent.version);
+  const isStillHeld = [report.description, report.lateVersion?.description].includes(late.description);
+  return isReplacedFromHere || isStillHeld ? entry : editSuperseded(entry, late.description);
+}
+
 /** Takes in the server's copy, from any reply. */
 export function received(entry: Entry, report: Report, userId: string): Entry {
   if (!isNewer(report, entry.remote)) return entry;
-  return settle({ ...entry, remote: report, draft: null, isMine: report.ownerId === userId }, report);
+  const kept = keepLostLateText(entry, report);
+  return settle({ ...kept, remote: report, draft: null, isMine: report.ownerId === userId }, report);
 }
 
 /** An answer speaks only for the version that was sent; the owner may have made another since. */
