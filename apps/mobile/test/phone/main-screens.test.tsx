@@ -19,7 +19,7 @@ test('the phone’s screens lead from sign-in to a queued report, its photo and 
   const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
   wire.answer = answerAsServer;
   await client.open();
-  renderRouter('./app');
+  renderRouter(`${__dirname}/../../app`);
 
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'lan@example.org');
   await press('button', 'I already have a code');
